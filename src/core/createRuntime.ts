@@ -58,8 +58,15 @@ export async function createRuntime(services: CoreServices): Promise<Runtime> {
 
   const scheduler = new UpdateScheduler(clock);
   const database = await Database.open(await services.openSqlConnection());
-  const configuration = await ConfigurationStore.load({ database, clock, generateId });
-  const scanLog = await ScanLog.load({ database, configuration, clock, scheduler, generateId });
+  const configuration = await ConfigurationStore.load({ database, clock });
+  const scanLog = await ScanLog.load({
+    database,
+    configuration,
+    appLifecycle,
+    clock,
+    scheduler,
+    generateId,
+  });
   const kiosk = await KioskController.load({
     configuration,
     secureStore,
