@@ -1,0 +1,156 @@
+import { z } from 'zod';
+import type { PickedFile } from '../common/systemServices';
+import type { Configuration } from './Configuration';
+import { ConfigurationError } from './ConfigurationError';
+import {
+  countUtf8Bytes,
+  MAX_FILE_BYTE_COUNT,
+  MAX_FILE_SIZE_MB,
+  SCHEMA_VERSION,
+} from './fileFormat';
+import { findConflicts } from './findConflicts';
+import { formatRecordLabel } from './problemText';
+import { deviceSchema } from './schemas/deviceSchema';
+import { measurementSchema } from './schemas/measurementSchema';
+import { profileSchema } from './schemas/profileSchema';
+import { ruleSchema } from './schemas/ruleSchema';
+import { validateRecord } from './validateRecord';
+
+interface ImportOptions {
+  /** Supplies the pairings that imported devices keep. */
+  current: Configuration;
+  generateId(): string;
+}
+
+type JsonObject = Record<string, unknown>;
+
+const OTHER_FORMAT_TEXT =
+  'This is not a Scan Browser configuration. Choose a .json file that was exported from Settings.';
+
+const jsonObjectSchema = z.looseObject({});
+
+const fileSchema = z.strictObject({
+  schemaVersion: z.literal(SCHEMA_VERSION).optional(),
+  profile: jsonObjectSchema.default({}),
+  measurement: jsonObjectSchema.default({}),
+  devices: z.array(jsonObjectSchema).default([]),
+  rules: z.array(jsonObjectSchema).default([]),
+});
+
+// A form drops unknown fields; a file must not, or a misspelled field would take its default.
+const strictProfileSchema = profileSchema.strict();
+const strictMeasurementSchema = measurementSchema.strict();
+const strictDeviceSchema = deviceSchema.strict();
+const strictRuleSchema = ruleSchema.strict();
+
+/** Fields of the data model that describe one tablet's state. A file may hold them. */
+const IGNORED_FIELDS = {
+  profile: ['id', 'kioskPinHash'],
+  device: ['bleId', 'state', 'battery', 'lastReadAt'],
+  rule: ['order', 'updatedAt'],
+};
+
+/** Like `parseConfigurationFile`, and refuses an oversized file without reading it. */
+export async function readConfigurationFile(
+  file: PickedFile,
+  options: ImportOptions,
+): Promise<Configuration> {
+  assertFileSize(file.byteCount);
+  return parseConfigurationFile(await file.readText(), options);
+}
+
+/** Returns the configuration that `text` describes. Throws `ConfigurationError` if it is invalid. */
+export function parseConfigurationFile(text: string, options: ImportOptions): Configuration {
+  const file = parseSections(text);
+  const problems: string[] = [];
+
+  function parseRecord<Output>(schema: z.ZodType<Output>, input: unknown, label: string): Output[] {
+    const result = validateRecord(schema, input, label);
+    if (result.isValid) return [result.record];
+    result.problems.forEach((problem) => problems.push(problem));
+    return [];
+  }
+
+  function addMissingId(input: JsonObject): JsonObject {
+    return { ...input, id: input.id ?? options.generateId() };
+  }
+
+  const [profile] = parseRecord(
+    strictProfileSchema,
+    omitFields(file.profile, IGNORED_FIELDS.profile),
+    'Profile',
+  );
+  const [measurement] = parseRecord(strictMeasurementSchema, file.measurement, 'Measurement');
+  const devices = file.devices.flatMap((input, index) =>
+    parseRecord(
+      strictDeviceSchema,
+      addMissingId(omitFields(input, IGNORED_FIELDS.device)),
+      formatRecordLabel('Device', index, input.name),
+    ),
+  );
+  const rules = file.rules.flatMap((input, index) =>
+    parseRecord(
+      strictRuleSchema,
+      addMissingId(omitFields(input, IGNORED_FIELDS.rule)),
+      formatRecordLabel('Rule', index, input.name),
+    ),
+  );
+  if (!profile || !measurement || problems.length > 0) throw new ConfigurationError(problems);
+
+  const configuration = keepPairings({ profile, measurement, devices, rules }, options.current);
+  const conflicts = findConflicts(configuration);
+  if (conflicts.length > 0) throw new ConfigurationError(conflicts);
+  return configuration;
+}
+
+function parseSections(text: string): z.output<typeof fileSchema> {
+  assertFileSize(countUtf8Bytes(text));
+  const json = parseJsonObject(text);
+  const fieldNames = Object.keys(json);
+  if (fieldNames.length > 0 && !fieldNames.some((name) => name in fileSchema.shape)) {
+    throw new ConfigurationError([OTHER_FORMAT_TEXT]);
+  }
+  if (typeof json.schemaVersion === 'number' && json.schemaVersion > SCHEMA_VERSION) {
+    throw new ConfigurationError([
+      `This file is from a newer version of Scan Browser (schemaVersion ${json.schemaVersion}). Update the app, then import it again.`,
+    ]);
+  }
+  const result = validateRecord(fileSchema, json, 'File');
+  if (!result.isValid) throw new ConfigurationError(result.problems);
+  return result.record;
+}
+
+function assertFileSize(byteCount: number): void {
+  if (byteCount <= MAX_FILE_BYTE_COUNT) return;
+  throw new ConfigurationError([
+    `This file is too large. Choose a configuration file of at most ${MAX_FILE_SIZE_MB} MB.`,
+  ]);
+}
+
+function parseJsonObject(text: string): JsonObject {
+  // trim() also removes a byte order mark, which JSON.parse refuses.
+  const jsonText = text.trim();
+  if (!jsonText.startsWith('{')) throw new ConfigurationError([OTHER_FORMAT_TEXT]);
+  try {
+    return JSON.parse(jsonText);
+  } catch (error) {
+    throw new ConfigurationError([
+      `This file is incomplete or is not valid JSON. Copy it again, or check its commas, quotes and brackets. (${(error as SyntaxError).message})`,
+    ]);
+  }
+}
+
+function omitFields(input: JsonObject, fieldNames: readonly string[]): JsonObject {
+  const remainingFields = { ...input };
+  for (const fieldName of fieldNames) delete remainingFields[fieldName];
+  return remainingFields;
+}
+
+function keepPairings(imported: Configuration, current: Configuration): Configuration {
+  const bleIdsByDeviceId = new Map(current.devices.map((device) => [device.id, device.bleId]));
+  const devices = imported.devices.map((device) => ({
+    ...device,
+    bleId: bleIdsByDeviceId.get(device.id) ?? null,
+  }));
+  return { ...imported, devices };
+}
