@@ -1,5 +1,10 @@
 import { z } from 'zod';
 
-export type PrintingCommand = { type: 'createPrintSnapshot' };
+export type PrintingCommand = { type: 'createPrintSnapshot'; maxLength: number };
 
-export const printingMessageSchemas = [z.object({ type: z.literal('printSnapshot') })] as const;
+export const printingMessageSchemas = [
+  /** The page called `window.print()`. */
+  z.object({ type: z.literal('printRequested') }),
+  /** `html` is `null` if the snapshot is longer than `maxLength`. */
+  z.object({ type: z.literal('printSnapshot'), html: z.string().nullable() }),
+] as const;

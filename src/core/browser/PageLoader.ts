@@ -1,0 +1,164 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { PageBridge } from '../bridge/PageBridge';
+import type { Unsubscribe } from '../common/Unsubscribe';
+import { BLANK_BROWSER_STATE, type BrowserState, type PageFailure } from './browserState';
+import type { LoadError, NavigationRequest, PageViewHandle } from './PageView';
+import { SAMPLE_PAGE } from './samplePage';
+import { isFragmentNavigation, parseWebUrl } from './webUrl';
+
+const INITIAL_LOAD_PROGRESS = 0.1;
+
+/** Drives the web view and turns its load events into `BrowserState`. */
+export class PageLoader {
+  readonly store: StoreApi<BrowserState> = createStore(() => BLANK_BROWSER_STATE);
+  private view: PageViewHandle | null = null;
+  /** The URL that the view reports as its own, even behind a failure. */
+  private viewUrl: string | null = null;
+  private requestedUrl: string | null = null;
+
+  constructor(private readonly bridge: PageBridge) {}
+
+  attachView(view: PageViewHandle): Unsubscribe {
+    this.view = view;
+    const detachBridge = this.bridge.attach((script) => view.injectScript(script));
+    return () => {
+      detachBridge();
+      if (this.view === view) this.view = null;
+    };
+  }
+
+  hasDocument(): boolean {
+    return this.viewUrl !== null;
+  }
+
+  loadUrl(url: string): void {
+    const { source, failure, isRetrying } = this.store.getState();
+    // The bundled page cannot be reloaded or revisited through history. A retry that is still
+    // unanswered may be the reload of a POST, which Android drops without an event.
+    const isBundled = url === SAMPLE_PAGE.url || source?.html !== undefined;
+    if (isBundled || isRetrying || failure?.reason === 'rendererCrashed') {
+      this.loadUrlInNewView(url);
+    } else if (url === this.viewUrl && this.view) {
+      this.beginLoad(url);
+      this.view.reload();
+    } else if (isFragmentNavigation(this.viewUrl, url) && !failure) {
+      this.store.setState({ url, source: { url } });
+    } else {
+      this.beginLoad(url, { source: { url } });
+    }
+  }
+
+  /** Replaces the web view, which discards its history and session storage. */
+  loadUrlInNewView(url: string): void {
+    this.view = null;
+    this.viewUrl = null;
+    this.beginLoad(url, {
+      source: url === SAMPLE_PAGE.url ? SAMPLE_PAGE : { url },
+      viewKey: this.store.getState().viewKey + 1,
+      canGoBack: false,
+      canGoForward: false,
+    });
+  }
+
+  reload(): void {
+    const { url, failure } = this.store.getState();
+    const reloadUrl = failure?.url ?? url;
+    if (reloadUrl !== null) this.loadUrl(reloadUrl);
+  }
+
+  stopLoading(): void {
+    this.view?.stopLoading();
+    this.abandonLoad();
+  }
+
+  /** Restores the state of the open page after a load that produced no document. */
+  abandonLoad(): void {
+    const { url, failure } = this.store.getState();
+    this.store.setState({ url: failure ? url : (this.viewUrl ?? url), isRetrying: false });
+    this.setLoadProgress(1);
+  }
+
+  goBack(): void {
+    const { failure } = this.store.getState();
+    if (failure?.reason === 'loadFailed' && this.viewUrl && this.viewUrl !== failure.url) {
+      // iOS keeps the previous document after a failed load, so uncovering it is going back.
+      this.store.setState({ url: this.viewUrl, failure: null, isRetrying: false });
+      this.bridge.setLoading(true);
+      this.setLoadProgress(1);
+    } else {
+      this.view?.goBack();
+    }
+  }
+
+  goForward(): void {
+    this.view?.goForward();
+  }
+
+  requestFocus(): void {
+    this.view?.requestFocus();
+  }
+
+  setLoadProgress(loadProgress: number): void {
+    this.store.setState({ loadProgress });
+    this.bridge.setLoading(loadProgress < 1);
+  }
+
+  /** Records a navigation that the page began and the policy allowed. */
+  recordRequest({ url, isTopFrame, navigationType }: NavigationRequest): void {
+    if (isTopFrame === false) return;
+    this.requestedUrl = url;
+    const canKeepDocument =
+      navigationType === 'backforward' || isFragmentNavigation(this.viewUrl, url);
+    if (isTopFrame && !canKeepDocument) this.bridge.handleNavigationStart();
+  }
+
+  /** Records the committed URL of a page that the policy allows. */
+  recordCommit(url: string): void {
+    // Android reports `about:blank` or a `data:` URL for the bundled page.
+    if (!parseWebUrl(url)) return;
+    const { failure, isRetrying } = this.store.getState();
+    // Android commits its own error page under the URL that failed.
+    const isErrorPage = failure?.reason === 'loadFailed' && failure.url === url && !isRetrying;
+    this.viewUrl = url;
+    if (!isErrorPage) this.store.setState({ url, failure: null, isRetrying: false });
+  }
+
+  /** Records the committed URL of a page that the policy forbids, and covers that page. */
+  recordForbiddenCommit(url: string, failure: PageFailure): void {
+    this.viewUrl = url;
+    this.recordFailure(failure);
+  }
+
+  recordLoadError({ url, description }: LoadError): void {
+    const failedUrl = [url, this.requestedUrl, this.viewUrl].find(
+      (candidate) => candidate && parseWebUrl(candidate),
+    );
+    if (failedUrl)
+      this.recordFailure({ reason: 'loadFailed', url: failedUrl, detail: description });
+  }
+
+  recordRendererCrash(): void {
+    const { url } = this.store.getState();
+    this.view = null;
+    this.viewUrl = null;
+    if (url !== null) this.recordFailure({ reason: 'rendererCrashed', url, detail: '' });
+  }
+
+  recordFailure(failure: PageFailure): void {
+    this.bridge.handlePageLost();
+    this.store.setState({ url: failure.url, failure, isRetrying: false, loadProgress: 1 });
+  }
+
+  private beginLoad(url: string, changes: Partial<BrowserState> = {}): void {
+    const { failure } = this.store.getState();
+    this.requestedUrl = url;
+    this.bridge.handleNavigationStart();
+    this.bridge.setLoading(true);
+    this.store.setState({
+      ...changes,
+      url,
+      loadProgress: INITIAL_LOAD_PROGRESS,
+      isRetrying: failure !== null,
+    });
+  }
+}
