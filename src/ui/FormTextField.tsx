@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A `TextField` bound to react-hook-form. It stores the text as typed; the schema converts it. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...textFieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...textFieldProps}
+      ref={ref}
+      value={String(value ?? '')}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error?.message}
+    />
+  );
+}
