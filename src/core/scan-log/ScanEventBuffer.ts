@@ -1,6 +1,6 @@
 import type { ScanResult } from '../scanning/ScanResult';
 import { MAX_SCAN_EVENT_COUNT, selectRetainedEvents } from './retention';
-import type { ScanEvent } from './ScanEvent';
+import { createEventFromResult, type ScanEvent } from './ScanEvent';
 
 /** The number of device-and-value pairs whose `repeatCount` is kept while their row is evicted. */
 export const MAX_TRACKED_DUPLICATE_COUNT = 5000;
@@ -55,22 +55,7 @@ export class ScanEventBuffer {
   }
 
   private createEvent(result: ScanResult, id: string): ScanEvent {
-    return {
-      id,
-      sequenceNumber: this.sequenceOffset + result.sequenceNumber,
-      at: new Date(result.timeMs).toISOString(),
-      deviceId: result.deviceId,
-      deviceName: result.deviceName,
-      rawValue: result.rawValue,
-      parsedValue: result.parsedValue,
-      unit: result.unit,
-      ruleId: result.ruleId,
-      ruleName: result.ruleName,
-      pageUrl: result.pageUrl,
-      status: result.status,
-      errorText: result.errorText,
-      repeatCount: result.repeatCount,
-    };
+    return createEventFromResult(result, id, this.sequenceOffset + result.sequenceNumber);
   }
 
   private applyChanges(): void {
