@@ -104,8 +104,8 @@ export class BrowserSession implements PageViewDelegate {
     this.loader.goForward();
   }
 
-  async printPage(): Promise<void> {
-    await this.pagePrinter.printPage();
+  async printPage({ isPageRequest = false } = {}): Promise<void> {
+    await this.pagePrinter.printPage(isPageRequest);
     this.requestFocus();
   }
 
@@ -224,7 +224,7 @@ export class BrowserSession implements PageViewDelegate {
   }
 
   private handlePrintRequest(): void {
-    if (this.canReceiveScans()) void this.printPage();
+    if (this.canReceiveScans()) void this.printPage({ isPageRequest: true });
   }
 
   private handleFormSubmission(url: string): void {

@@ -20,11 +20,11 @@ export class PagePrinter {
   constructor(private readonly options: PagePrinterOptions) {}
 
   /** Does nothing while an earlier call is pending. Failures become notices. */
-  async printPage(): Promise<void> {
+  async printPage(isPageRequest: boolean): Promise<void> {
     if (this.isPrinting) return;
     this.isPrinting = true;
     try {
-      await this.printSnapshot();
+      await this.printSnapshot(isPageRequest);
     } catch {
       this.options.showNotice(BROWSER_NOTICES.printFailed);
     } finally {
@@ -32,10 +32,10 @@ export class PagePrinter {
     }
   }
 
-  private async printSnapshot(): Promise<void> {
+  private async printSnapshot(isPageRequest: boolean): Promise<void> {
     const { bridge, printer, showNotice } = this.options;
     const snapshot = await bridge.request(
-      { type: 'createPrintSnapshot', maxLength: MAX_SNAPSHOT_LENGTH },
+      { type: 'createPrintSnapshot', maxLength: MAX_SNAPSHOT_LENGTH, isPageRequest },
       'printSnapshot',
       { timeoutMs: SNAPSHOT_TIMEOUT_MS, maxMessageLength: MAX_SNAPSHOT_MESSAGE_LENGTH },
     );

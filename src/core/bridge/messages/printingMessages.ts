@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-export type PrintingCommand = { type: 'createPrintSnapshot'; maxLength: number };
+export type PrintingCommand = {
+  type: 'createPrintSnapshot';
+  maxLength: number;
+  /** Answers `printRequested`: the page returns the snapshot that it took during the call. */
+  isPageRequest: boolean;
+};
 
 export const printingMessageSchemas = [
   /** The page called `window.print()`. */
