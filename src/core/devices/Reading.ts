@@ -15,6 +15,8 @@ export interface ErrorReading {
   kind: 'error';
   rawValue: string;
   errorText: string;
+  /** The unit of a weight that was refused for its unit. Test read offers to switch to it. */
+  receivedUnit?: string;
 }
 
 export type Reading = ValueReading | ErrorReading;

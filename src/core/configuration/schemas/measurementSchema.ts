@@ -1,8 +1,16 @@
 import { z } from 'zod';
+import { parseStep } from '../../measurement/parseStep';
+
+const STEP_ERROR = 'Enter a step above 0, such as 0.005 or 1/16.';
 
 export const measurementSchema = z.object({
   unit: z.enum(['m', 'ft', 'in']).default('m'),
-  step: z.string().default('0.001'),
+  /** Stored as typed. A configuration file may also give a JSON number. */
+  step: z
+    .union([z.string(), z.number()], STEP_ERROR)
+    .transform((step) => String(step).trim())
+    .refine((step) => parseStep(step) !== null, STEP_ERROR)
+    .default('0.001'),
 });
 
 export type MeasurementSettings = z.output<typeof measurementSchema>;

@@ -1,0 +1,79 @@
+import type { CancelTimer } from '../../common/Clock';
+import type { ErrorReading } from '../Reading';
+import { parseScaleLine, type ScaleWeight } from './parseScaleLine';
+import type { CreateParser, Parser, ParserContext } from './Parser';
+
+/** A line that follows a longer pause comes from the print key, not from a stream. */
+const MAX_STREAM_INTERVAL_MS = 1000;
+
+export const createWeightParser: CreateParser = (context) => new WeightParser(context);
+
+/** Posts each load of a streaming or polled scale once, and each press of the print key. */
+class WeightParser implements Parser {
+  private lastLineTimeMs: number | null = null;
+  private hasPostedLoad = false;
+  /** The errors reported since the scale was last at zero or posted a weight. */
+  private readonly reportedErrorTexts = new Set<string>();
+  private cancelUnstableTimer: CancelTimer | null = null;
+
+  constructor(private readonly context: ParserContext) {}
+
+  parseText(text: string, rawValue: string): void {
+    const { clock, device } = this.context;
+    const timeMs = clock.getMonotonicTimeMs();
+    const isFirstLine = this.lastLineTimeMs === null;
+    const followsPause = timeMs - (this.lastLineTimeMs ?? timeMs) > MAX_STREAM_INTERVAL_MS;
+    this.lastLineTimeMs = timeMs;
+    this.cancelUnstableTimer?.();
+
+    // The answers of a polled scale are about a second apart, so a pause says nothing about them.
+    const isPolled = Boolean(device.pollCommand);
+    const isPrintKey = followsPause && !isPolled;
+    if (isPrintKey) this.reportedErrorTexts.clear();
+
+    const line = parseScaleLine(text);
+    if (line.kind === 'error') return this.reportErrorOnce({ ...line, rawValue });
+
+    const isZero = Number(line.value) === 0;
+    if (isZero) {
+      this.hasPostedLoad = false;
+      this.reportedErrorTexts.clear();
+    }
+    if (!line.isStable) {
+      if (isPrintKey || (isFirstLine && !isPolled)) this.reportUnstableUnlessStreaming(rawValue);
+    } else if (isPrintKey || !isZero) {
+      this.handleStableWeight(line, rawValue, isPrintKey);
+    }
+  }
+
+  dispose(): void {
+    this.cancelUnstableTimer?.();
+  }
+
+  private handleStableWeight(weight: ScaleWeight, rawValue: string, isPrintKey: boolean): void {
+    const { value, unit } = weight;
+    const { weightUnit } = this.context.device;
+    if (unit !== weightUnit) {
+      const errorText = `Scale sent ${unit}, but this device is set to ${weightUnit}. Change one of them.`;
+      this.reportErrorOnce({ kind: 'error', rawValue, errorText, receivedUnit: unit ?? undefined });
+    } else if (isPrintKey || !this.hasPostedLoad) {
+      this.hasPostedLoad = Number(value) !== 0;
+      this.reportedErrorTexts.clear();
+      this.context.emitReading({ kind: 'value', rawValue, parsedValue: value, unit });
+    }
+  }
+
+  /** An unstable line that no other follows was a press of the print key, and nothing was posted. */
+  private reportUnstableUnlessStreaming(rawValue: string): void {
+    const errorText = 'Weight was not stable. Let it settle and send it again.';
+    this.cancelUnstableTimer = this.context.clock.startTimer(MAX_STREAM_INTERVAL_MS, () =>
+      this.reportErrorOnce({ kind: 'error', rawValue, errorText }),
+    );
+  }
+
+  private reportErrorOnce(reading: ErrorReading): void {
+    if (this.reportedErrorTexts.has(reading.errorText)) return;
+    this.reportedErrorTexts.add(reading.errorText);
+    this.context.emitReading(reading);
+  }
+}
