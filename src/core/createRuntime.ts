@@ -105,7 +105,6 @@ export async function createRuntime(services: CoreServices): Promise<Runtime> {
 
   async function close(): Promise<void> {
     await devices.close();
-    scanning.dispose();
     browser.dispose();
     bridge.dispose();
     kiosk.dispose();
