@@ -89,3 +89,14 @@ test('keeps the events when clearing fails', async () => {
 
   expect(scanLog.store.getState().events).toHaveLength(1);
 });
+
+test.each(['007', '1e3', 'null', '{"a":1}', `'); DROP TABLE scan_events; --`, '01\x1d17\\箱📦'])(
+  'stores %j unchanged',
+  async (value) => {
+    const { scanLog, recordScan } = await createTestScanLog();
+
+    recordScan(value);
+
+    expect(await scanLog.listStoredEvents()).toMatchObject([{ parsedValue: value, unit: null }]);
+  },
+);
