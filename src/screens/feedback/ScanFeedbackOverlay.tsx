@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { MOTION_DURATION_MS, SPACING } from '../../ui/tokens';
+import { useRuntime } from '../common/AppContext';
+import { EdgeFlash } from './EdgeFlash';
+import { ScanToast } from './ScanToast';
+import { useScanAnnouncements } from './useScanAnnouncements';
+import { WaitingIndicator } from './WaitingIndicator';
+
+// Reanimated skips these under Reduce Motion.
+const TOAST_ENTERING = FadeIn.duration(MOTION_DURATION_MS);
+const TOAST_EXITING = FadeOut.duration(MOTION_DURATION_MS);
+
+/** Covers the page with the result of the last scan. It takes no touches. */
+export function ScanFeedbackOverlay(): ReactElement {
+  const { feedback, scanning } = useRuntime();
+  const notice = useStore(feedback.store, (state) => state.notice);
+  const waitingCount = useStore(scanning.store, (state) => state.waitingCount);
+  useScanAnnouncements();
+
+  return (
+    <View testID="scan-feedback" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {notice && <EdgeFlash notice={notice} />}
+      {waitingCount > 0 && <WaitingIndicator waitingCount={waitingCount} />}
+      {notice && (
+        <Animated.View entering={TOAST_ENTERING} exiting={TOAST_EXITING} style={styles.toast}>
+          <ScanToast notice={notice} />
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    pointerEvents: 'none',
+  },
+  toast: { width: '100%', alignItems: 'center' },
+});

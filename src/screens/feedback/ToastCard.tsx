@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconSource } from '../../ui/Icon';
+import { ColorSchemeOverride, createThemedStyles } from '../../ui/theme';
+import { PALETTES, RADIUS, SPACING, TONES, type Tone } from '../../ui/tokens';
+
+const MAX_TOAST_WIDTH = 480;
+/** Keeps a toast from covering the page at the largest text sizes. */
+export const MAX_TOAST_FONT_SCALE = 1.6;
+
+interface ToastCardProps {
+  icon: IconSource;
+  tone: Tone;
+  children: ReactNode;
+}
+
+/** The surface of a toast. It is dark in both color schemes, so its content uses the dark one. */
+export function ToastCard({ icon, tone, children }: ToastCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <ColorSchemeOverride value="dark">
+        <View style={[styles.badge, { backgroundColor: PALETTES.dark[TONES[tone].foreground] }]}>
+          <Icon source={icon} size={22} color="onAccent" strokeWidth={2.5} />
+        </View>
+        <View style={styles.texts}>{children}</View>
+      </ColorSchemeOverride>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    width: '100%',
+    maxWidth: MAX_TOAST_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.toast,
+    boxShadow: '0 6px 20px #00000047',
+  },
+  badge: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,86 @@
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { formatScanValue } from '../../core/scan-log/formatScanValue';
+import type { ScanEvent } from '../../core/scan-log/ScanEvent';
+import { STATUS_LABELS } from '../../core/scan-log/statusLabels';
+import { IconTile } from '../../ui/IconTile';
+import { MonoValue } from '../../ui/MonoValue';
+import { useRowStyles } from '../../ui/RowContent';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING, TONES } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { STATUS_APPEARANCES } from '../feedback/statusAppearance';
+import { formatEventTime, summarizeEvent } from './eventText';
+
+interface EventRowProps {
+  event: ScanEvent;
+  /** The rows of one day form a card, so its first and last rows have round corners. */
+  isFirst: boolean;
+  isLast: boolean;
+  onPress(event: ScanEvent): void;
+}
+
+export const EventRow = memo(function EventRow({
+  event,
+  isFirst,
+  isLast,
+  onPress,
+}: EventRowProps): ReactElement {
+  const styles = useStyles();
+  const rowStyles = useRowStyles();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const { icon, tone } = STATUS_APPEARANCES[event.status];
+  const value = formatScanValue(event);
+  const summary = summarizeEvent(event);
+  const status = STATUS_LABELS[event.status];
+  const time = formatEventTime(event);
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={[status, value, summary, time].join(', ')}
+      onPress={() => onPress(event)}
+      style={[rowStyles.row, styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+      pressedStyle={rowStyles.pressed}
+    >
+      <IconTile isRound icon={icon} tone={tone} size="small" />
+      <View style={[styles.columns, hasLargeText && styles.stackedColumns]}>
+        <View style={!hasLargeText && styles.mainColumn}>
+          <MonoValue value={value} />
+          <Text variant="caption" color="textMuted" numberOfLines={hasLargeText ? 3 : 1}>
+            {summary}
+          </Text>
+        </View>
+        <View style={!hasLargeText && styles.statusColumn}>
+          <Text variant="label" color={TONES[tone].foreground}>
+            {status}
+          </Text>
+          <Text variant="caption" color="textMuted" style={styles.time}>
+            {time}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  columns: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
+  stackedColumns: { flexDirection: 'column' },
+  mainColumn: { flex: 1 },
+  statusColumn: { alignItems: 'flex-end', justifyContent: 'space-between', paddingTop: 2 },
+  time: { fontVariant: ['tabular-nums'] },
+}));
