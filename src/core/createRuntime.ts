@@ -88,6 +88,7 @@ export async function createRuntime(services: CoreServices): Promise<Runtime> {
       scanLog.recordResult(result);
       feedback.reportResult(result);
       devices.recordResult(result);
+      browser.recordActivity();
     },
   });
   const devices = await DeviceManager.load({

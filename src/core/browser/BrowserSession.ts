@@ -42,7 +42,6 @@ export class BrowserSession implements PageViewDelegate {
   private readonly subscriptions: Unsubscribe[];
   private readonly noticeListeners = new Set<(notice: BrowserNotice) => void>();
   private isShowing = true;
-  private isEditingAddress = false;
 
   constructor(private readonly options: BrowserSessionOptions) {
     const { bridge, configuration, kiosk, printer, systemLinks, clock } = options;
@@ -75,6 +74,7 @@ export class BrowserSession implements PageViewDelegate {
       configuration.store.subscribe(() => this.applySettings()),
       kiosk.store.subscribe((state, previousState) => {
         if (state.isLocked !== previousState.isLocked) this.handleLockChange();
+        if (state.isExitPromptOpen !== previousState.isExitPromptOpen) this.updateInputRouting();
       }),
       this.store.subscribe((state, previousState) => {
         if (state.failure !== previousState.failure) this.updateInputRouting();
@@ -109,18 +109,20 @@ export class BrowserSession implements PageViewDelegate {
     this.requestFocus();
   }
 
-  /** Gives hardware keys back to the page. Call it when a dialog over the page closes. */
+  /** Gives hardware keys back to the page, for example after a system sheet has closed. */
   requestFocus(): void {
-    if (this.canReceiveScans() && !this.isEditingAddress) this.loader.requestFocus();
+    const { isEditingAddress } = this.store.getState();
+    if (this.canReceiveScans() && !isEditingAddress) this.loader.requestFocus();
   }
 
   setShowing(isShowing: boolean): void {
     this.isShowing = isShowing;
+    if (!isShowing) this.setEditingAddress(false);
     this.updateInputRouting();
   }
 
   setEditingAddress(isEditingAddress: boolean): void {
-    this.isEditingAddress = isEditingAddress;
+    this.store.setState({ isEditingAddress });
     this.requestFocus();
   }
 
@@ -158,7 +160,7 @@ export class BrowserSession implements PageViewDelegate {
   }
 
   handleUrlChange({ url, canGoBack, canGoForward }: UrlChange): void {
-    this.store.setState({ canGoBack, canGoForward });
+    this.loader.recordHistory({ canGoBack, canGoForward });
     this.guard.handleCommit(url);
   }
 
@@ -186,7 +188,8 @@ export class BrowserSession implements PageViewDelegate {
   }
 
   private canReceiveScans(): boolean {
-    return this.isShowing && this.store.getState().failure === null;
+    const { isExitPromptOpen } = this.options.kiosk.store.getState();
+    return this.isShowing && !isExitPromptOpen && this.store.getState().failure === null;
   }
 
   private updateInputRouting(): void {
@@ -212,7 +215,7 @@ export class BrowserSession implements PageViewDelegate {
   private handleLockChange(): void {
     this.applySettings();
     this.recovery.updateSchedule();
-    this.requestFocus();
+    this.setEditingAddress(false);
   }
 
   private handlePageReady(url: string): void {

@@ -29,10 +29,10 @@ export class KeystrokeRecorder {
     this.changeTimesMs.push(this.clock.getMonotonicTimeMs());
   }
 
-  /** Starts over from a value that the app put into the input. */
-  resetText(inputText: string): void {
-    this.inputText = inputText;
-    this.clearBurst();
+  /** Returns the input's value without `burst`. The caller must put it into the input. */
+  removeBurst(burst: KeystrokeBurst): string {
+    this.inputText = this.inputText.slice(0, -burst.text.length);
+    return this.inputText;
   }
 
   /** Returns and forgets the latest burst, or returns `null` if there is none. */

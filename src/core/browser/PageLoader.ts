@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PageBridge } from '../bridge/PageBridge';
 import type { Unsubscribe } from '../common/Unsubscribe';
 import { BLANK_BROWSER_STATE, type BrowserState, type PageFailure } from './browserState';
-import type { LoadError, NavigationRequest, PageViewHandle } from './PageView';
+import type { LoadError, NavigationRequest, PageViewHandle, UrlChange } from './PageView';
 import { SAMPLE_PAGE } from './samplePage';
 import { isFragmentNavigation, parseWebUrl } from './webUrl';
 
@@ -15,6 +15,7 @@ export class PageLoader {
   /** The URL that the view reports as its own, even behind a failure. */
   private viewUrl: string | null = null;
   private requestedUrl: string | null = null;
+  private hasBackEntry = false;
 
   constructor(private readonly bridge: PageBridge) {}
 
@@ -50,13 +51,10 @@ export class PageLoader {
 
   /** Replaces the web view, which discards its history and session storage. */
   loadUrlInNewView(url: string): void {
-    this.view = null;
-    this.viewUrl = null;
+    this.discardView();
     this.beginLoad(url, {
       source: url === SAMPLE_PAGE.url ? SAMPLE_PAGE : { url },
       viewKey: this.store.getState().viewKey + 1,
-      canGoBack: false,
-      canGoForward: false,
     });
   }
 
@@ -79,10 +77,9 @@ export class PageLoader {
   }
 
   goBack(): void {
-    const { failure } = this.store.getState();
-    if (failure?.reason === 'loadFailed' && this.viewUrl && this.viewUrl !== failure.url) {
-      // iOS keeps the previous document after a failed load, so uncovering it is going back.
-      this.store.setState({ url: this.viewUrl, failure: null, isRetrying: false });
+    if (this.isCoveringPreviousPage(this.store.getState().failure)) {
+      const canGoBack = this.hasBackEntry;
+      this.store.setState({ url: this.viewUrl, failure: null, isRetrying: false, canGoBack });
       this.bridge.setLoading(true);
       this.setLoadProgress(1);
     } else {
@@ -112,6 +109,11 @@ export class PageLoader {
     if (isTopFrame && !canKeepDocument) this.bridge.handleNavigationStart();
   }
 
+  recordHistory({ canGoBack, canGoForward }: Omit<UrlChange, 'url'>): void {
+    this.hasBackEntry = canGoBack;
+    this.store.setState({ canGoBack, canGoForward });
+  }
+
   /** Records the committed URL of a page that the policy allows. */
   recordCommit(url: string): void {
     // Android reports `about:blank` or a `data:` URL for the bundled page.
@@ -139,14 +141,30 @@ export class PageLoader {
 
   recordRendererCrash(): void {
     const { url } = this.store.getState();
-    this.view = null;
-    this.viewUrl = null;
+    this.discardView();
     if (url !== null) this.recordFailure({ reason: 'rendererCrashed', url, detail: '' });
   }
 
   recordFailure(failure: PageFailure): void {
     this.bridge.handlePageLost();
-    this.store.setState({ url: failure.url, failure, isRetrying: false, loadProgress: 1 });
+    this.store.setState({
+      url: failure.url,
+      failure,
+      isRetrying: false,
+      loadProgress: 1,
+      canGoBack: this.hasBackEntry || this.isCoveringPreviousPage(failure),
+    });
+  }
+
+  /** iOS keeps the previous document after a failed load, so uncovering it is going back. */
+  private isCoveringPreviousPage(failure: PageFailure | null): boolean {
+    return failure?.reason === 'loadFailed' && this.hasDocument() && this.viewUrl !== failure.url;
+  }
+
+  private discardView(): void {
+    this.view = null;
+    this.viewUrl = null;
+    this.recordHistory({ canGoBack: false, canGoForward: false });
   }
 
   private beginLoad(url: string, changes: Partial<BrowserState> = {}): void {
@@ -159,6 +177,7 @@ export class PageLoader {
       url,
       loadProgress: INITIAL_LOAD_PROGRESS,
       isRetrying: failure !== null,
+      isEditingAddress: false,
     });
   }
 }

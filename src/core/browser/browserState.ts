@@ -16,6 +16,8 @@ export interface BrowserState {
   /** The web view's React key. It changes only when the view must be replaced. */
   viewKey: number;
   shouldAutoplayMedia: boolean;
+  /** The address bar has the keyboard, so the page must not take focus. */
+  isEditingAddress: boolean;
   canGoBack: boolean;
   canGoForward: boolean;
   /** Between 0 and 1; 1 when nothing is loading. */
@@ -31,6 +33,7 @@ export const BLANK_BROWSER_STATE: BrowserState = {
   source: null,
   viewKey: 0,
   shouldAutoplayMedia: false,
+  isEditingAddress: true,
   canGoBack: false,
   canGoForward: false,
   loadProgress: 1,

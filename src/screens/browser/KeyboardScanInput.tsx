@@ -1,12 +1,8 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import {
-  BURST_TIMEOUT_MS,
-  KeystrokeRecorder,
-  type KeystrokeBurst,
-} from '../../core/browser/KeystrokeRecorder';
-import type { CancelTimer } from '../../core/common/Clock';
-import { useServices } from '../common/AppContext';
+import type { KeystrokeBurst } from '../../core/browser/KeystrokeRecorder';
+import { VERBATIM_INPUT_PROPS } from '../../ui/TextField';
+import { useKeystrokeBursts } from './useKeystrokeBursts';
 
 interface KeyboardScanInputProps {
   /** Receives every burst of keys, however slow, so that Test read can measure a slow scanner. */
@@ -18,14 +14,10 @@ interface KeyboardScanInputProps {
  * it mounts. Its text is never cleared, since clearing races with the next scan's keys.
  */
 export function KeyboardScanInput({ onScan }: KeyboardScanInputProps): ReactElement {
-  const { clock } = useServices();
-  const [recorder] = useState(() => new KeystrokeRecorder(clock));
   const inputRef = useRef<TextInput>(null);
-  const cancelTimerRef = useRef<CancelTimer | null>(null);
-  useEffect(() => () => cancelTimerRef.current?.(), []);
+  const { recorder, recordChange } = useKeystrokeBursts(onScan);
 
-  function reportBurst(): void {
-    cancelTimerRef.current?.();
+  function handleTerminator(): void {
     const burst = recorder.takeBurst();
     if (!burst) return;
     // A Tab terminator moves the focus away.
@@ -33,27 +25,19 @@ export function KeyboardScanInput({ onScan }: KeyboardScanInputProps): ReactElem
     onScan(burst);
   }
 
-  function handleChangeText(text: string): void {
-    recorder.recordChange(text);
-    cancelTimerRef.current?.();
-    cancelTimerRef.current = clock.startTimer(BURST_TIMEOUT_MS, reportBurst);
-  }
-
   return (
     <TextInput
+      {...VERBATIM_INPUT_PROPS}
       ref={inputRef}
-      accessibilityLabel="Scanner input"
+      aria-label="Scanner input"
       autoFocus
       showSoftInputOnFocus={false}
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      spellCheck={false}
       caretHidden
       contextMenuHidden
       submitBehavior="submit"
-      onChangeText={handleChangeText}
-      onSubmitEditing={reportBurst}
+      onChangeText={recordChange}
+      onSubmitEditing={handleTerminator}
+      onBlur={handleTerminator}
       style={styles.input}
     />
   );
