@@ -3,11 +3,9 @@ import type { ScanEvent } from '../scan-log/ScanEvent';
 import type { Database } from './Database';
 import { scanEventsTable } from './tables';
 
-/** One expression for each column, in table order, that reads it from a `json_each` row. */
-const JSON_COLUMN_EXPRESSIONS = sql.join(
-  Object.keys(getTableColumns(scanEventsTable)).map((fieldName) => sql`value ->> ${fieldName}`),
-  sql`, `,
-);
+/** In the order of the table's columns. */
+const FIELD_NAMES = Object.keys(getTableColumns(scanEventsTable)) as (keyof ScanEvent)[];
+const ARRAY_ELEMENTS = sql.raw(FIELD_NAMES.map((_, index) => `value ->> ${index}`).join(', '));
 
 /** Returns the stored events, newest first. */
 export function listScanEvents(database: Database): Promise<ScanEvent[]> {
@@ -26,7 +24,8 @@ export function replaceScanEvents(
   insertedEvents: readonly ScanEvent[],
 ): Promise<void> {
   const idRows = sql`(SELECT value FROM json_each(${JSON.stringify(deletedIds)}))`;
-  const eventRows = sql`SELECT ${JSON_COLUMN_EXPRESSIONS} FROM json_each(${JSON.stringify(insertedEvents)})`;
+  const rows = insertedEvents.map((event) => FIELD_NAMES.map((fieldName) => event[fieldName]));
+  const eventRows = sql`SELECT ${ARRAY_ELEMENTS} FROM json_each(${JSON.stringify(rows)})`;
   return database.runTransaction(async (query) => {
     await query.delete(scanEventsTable).where(inArray(scanEventsTable.id, idRows));
     await query.insert(scanEventsTable).select(eventRows);
