@@ -7,11 +7,15 @@ export function findHidingRules(rules: readonly Rule[]): Map<string, Rule> {
   const reachableRules: Rule[] = [];
   for (const rule of rules) {
     if (!rule.enabled) continue;
-    const hidingRule = reachableRules.find((earlierRule) => hidesRule(earlierRule, rule));
+    const hidingRule = findHidingRule(reachableRules, rule);
     if (hidingRule) hidingRules.set(rule.id, hidingRule);
     else reachableRules.push(rule);
   }
   return hidingRules;
+}
+
+export function findHidingRule(earlierRules: readonly Rule[], rule: Rule): Rule | undefined {
+  return earlierRules.find((earlierRule) => earlierRule.enabled && hidesRule(earlierRule, rule));
 }
 
 function hidesRule(earlierRule: Rule, rule: Rule): boolean {

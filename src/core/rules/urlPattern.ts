@@ -1,3 +1,4 @@
+import { parseUrl } from '../browser/webUrl';
 import { compileGlob, matchesGlob, type Glob } from './glob';
 import { memoizeByText } from './memoizeByText';
 
@@ -84,11 +85,3 @@ const splitUrl = memoizeByText((url): UrlParts => {
     path: pathname + search + hash,
   };
 });
-
-function parseUrl(url: string): URL | null {
-  try {
-    return new URL(url);
-  } catch {
-    return null;
-  }
-}

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import { useRuntime } from '../common/AppContext';
+
+/** Returns the Browser's URL, or `null` on a blank or failed page. */
+export function useOpenPageUrl(): string | null {
+  return useStore(useRuntime().browser.store, ({ url, failure }) => (failure ? null : url));
+}
