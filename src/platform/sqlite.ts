@@ -13,6 +13,7 @@ export async function openSqlConnection(): Promise<SqlConnection> {
           await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
         return await result.getAllAsync();
       } finally {
+        // After a failed statement this rejects too, with the same SQLite error.
         await statement.finalizeAsync();
       }
     },

@@ -1,4 +1,4 @@
-const MAX_LISTED_PROBLEM_COUNT = 10;
+export const MAX_LISTED_PROBLEM_COUNT = 10;
 
 /** A change or a file was refused. The message is text for the user, one problem a line. */
 export class ConfigurationError extends Error {
@@ -7,8 +7,9 @@ export class ConfigurationError extends Error {
 
   constructor(problems: readonly string[]) {
     const listedProblems = problems.slice(0, MAX_LISTED_PROBLEM_COUNT);
-    const omittedCount = problems.length - listedProblems.length;
-    if (omittedCount > 0) listedProblems.push(`And ${omittedCount} more.`);
+    if (problems.length > MAX_LISTED_PROBLEM_COUNT) {
+      listedProblems.push('There are more problems. Fix these first.');
+    }
     super(listedProblems.join('\n'));
     this.name = 'ConfigurationError';
     this.problems = listedProblems;

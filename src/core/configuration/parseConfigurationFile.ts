@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { PickedFile } from '../common/systemServices';
 import type { Configuration } from './Configuration';
-import { ConfigurationError } from './ConfigurationError';
+import { ConfigurationError, MAX_LISTED_PROBLEM_COUNT } from './ConfigurationError';
 import {
   countUtf8Bytes,
   MAX_FILE_BYTE_COUNT,
@@ -68,6 +68,7 @@ export function parseConfigurationFile(text: string, options: ImportOptions): Co
     const result = validateRecord(schema, input, label);
     if (result.isValid) return [result.record];
     result.problems.forEach((problem) => problems.push(problem));
+    if (problems.length > MAX_LISTED_PROBLEM_COUNT) throw new ConfigurationError(problems);
     return [];
   }
 
@@ -107,7 +108,7 @@ function parseSections(text: string): z.output<typeof fileSchema> {
   assertFileSize(countUtf8Bytes(text));
   const json = parseJsonObject(text);
   const fieldNames = Object.keys(json);
-  if (fieldNames.length > 0 && !fieldNames.some((name) => name in fileSchema.shape)) {
+  if (fieldNames.length > 0 && !fieldNames.some((name) => Object.hasOwn(fileSchema.shape, name))) {
     throw new ConfigurationError([OTHER_FORMAT_TEXT]);
   }
   if (typeof json.schemaVersion === 'number' && json.schemaVersion > SCHEMA_VERSION) {

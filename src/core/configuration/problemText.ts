@@ -34,7 +34,7 @@ export function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
     case 'invalid_type':
       return `Use ${TYPE_DESCRIPTIONS[issue.expected] ?? issue.expected}`;
     case 'invalid_value':
-      return `Use one of: ${issue.values.join(', ')}`;
+      return `Use ${issue.values.length > 1 ? 'one of: ' : ''}${issue.values.join(', ')}`;
     case 'unrecognized_keys':
       return 'There is no such field. Check its spelling';
     default:
