@@ -83,11 +83,13 @@ export class PageLoader {
       this.bridge.setLoading(true);
       this.setLoadProgress(1);
     } else {
+      this.beginTraversal();
       this.view?.goBack();
     }
   }
 
   goForward(): void {
+    this.beginTraversal();
     this.view?.goForward();
   }
 
@@ -165,6 +167,11 @@ export class PageLoader {
     this.view = null;
     this.viewUrl = null;
     this.recordHistory({ canGoBack: false, canGoForward: false });
+  }
+
+  /** The history entry can have the failed URL, and its commit must still clear the failure. */
+  private beginTraversal(): void {
+    this.store.setState(({ failure }) => ({ isRetrying: failure !== null }));
   }
 
   private beginLoad(url: string, changes: Partial<BrowserState> = {}): void {
