@@ -108,6 +108,7 @@ describe('an invalid record is named with its field', () => {
     [{ rules: [{ ...RULE, gs1Targets: [{ ai: '17' }] }] }, '“SKU”, gs1Targets[0].selector: '],
     [{ rules: [null] }, 'File, rules[0]: Use a group of fields in { }.'],
     [{ rules: RULE }, 'File, rules: Use a list in [ ].'],
+    [{ schemaVersion: '1' }, 'File, schemaVersion: Use a number, without quotes.'],
     [{ schemaVersion: 0 }, 'File, schemaVersion: Use 1.'],
   ])('%j', (sections, expectedText) => {
     expect(() => parseFile(sections)).toThrow(expectedText);
@@ -155,6 +156,13 @@ describe('an unusable file is refused with its cause', () => {
   ])('%s', (_name, text) => {
     expect(() => parseText(text)).toThrow('This is not a Scan Browser configuration.');
   });
+
+  test.each(['// Dock 3\n{ "rules": [] }', '```json\n{ "rules": [] }\n```'])(
+    'with text before the JSON: %j',
+    (text) => {
+      expect(() => parseText(text)).toThrow('The file must start with {.');
+    },
+  );
 
   test('truncated at any length', () => {
     const text = JSON.stringify({ schemaVersion: 1, devices: [SCALE], rules: [RULE] });

@@ -26,11 +26,15 @@ type JsonObject = Record<string, unknown>;
 
 const OTHER_FORMAT_TEXT =
   'This is not a Scan Browser configuration. Choose a .json file that was exported from Settings.';
+const WRONG_START_TEXT =
+  'The file must start with {. Remove comments and other text around the { }.';
+const INVALID_JSON_TEXT =
+  'This file is incomplete or is not valid JSON. Copy it again, or check its commas, quotes and brackets and remove any comments.';
 
 const jsonObjectSchema = z.looseObject({});
 
 const fileSchema = z.strictObject({
-  schemaVersion: z.literal(SCHEMA_VERSION).optional(),
+  schemaVersion: z.number().pipe(z.literal(SCHEMA_VERSION)).optional(),
   profile: jsonObjectSchema.default({}),
   measurement: jsonObjectSchema.default({}),
   devices: z.array(jsonObjectSchema).default([]),
@@ -131,13 +135,15 @@ function assertFileSize(byteCount: number): void {
 function parseJsonObject(text: string): JsonObject {
   // trim() also removes a byte order mark, which JSON.parse refuses.
   const jsonText = text.trim();
-  if (!jsonText.startsWith('{')) throw new ConfigurationError([OTHER_FORMAT_TEXT]);
+  if (!jsonText.startsWith('{')) {
+    const hasSection = Object.keys(fileSchema.shape).some((name) => text.includes(`"${name}":`));
+    throw new ConfigurationError([hasSection ? WRONG_START_TEXT : OTHER_FORMAT_TEXT]);
+  }
   try {
     return JSON.parse(jsonText);
   } catch (error) {
-    throw new ConfigurationError([
-      `This file is incomplete or is not valid JSON. Copy it again, or check its commas, quotes and brackets. (${(error as SyntaxError).message})`,
-    ]);
+    const detail = (error as SyntaxError).message.replace(/\s+/g, ' ');
+    throw new ConfigurationError([`${INVALID_JSON_TEXT} (${detail})`]);
   }
 }
 
