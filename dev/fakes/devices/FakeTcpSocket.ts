@@ -3,6 +3,7 @@ import type { TcpSocket } from '../../../src/core/devices/transports/TcpTranspor
 interface SocketListeners {
   data(bytes: Uint8Array): void;
   error(error: unknown): void;
+  end(): void;
   close(): void;
 }
 

@@ -7,7 +7,7 @@ import type { Connection, ConnectionListener, Transport } from './Transport';
 export interface TcpSocket {
   on(event: 'data', listener: (data: Uint8Array | string) => void): unknown;
   on(event: 'error', listener: (error: unknown) => void): unknown;
-  on(event: 'close', listener: () => void): unknown;
+  on(event: 'end' | 'close', listener: () => void): unknown;
   write(bytes: Uint8Array): unknown;
   setKeepAlive(isEnabled: boolean): unknown;
   destroy(): unknown;
@@ -33,11 +33,16 @@ export class TcpTransport implements Transport {
       let phase: 'connecting' | 'open' | 'closed' = 'connecting';
 
       const socket = this.options.tcpModule.createConnection({ host, port }, () => {
-        // On Android, destroy() does not cancel a pending attempt.
-        if (signal.aborted) return void socket.destroy();
+        if (phase === 'closed') return;
         phase = 'open';
         socket.setKeepAlive(true);
-        resolve({ write: async (bytes) => void socket.write(bytes) });
+        resolve({
+          async write(bytes) {
+            // On Android, a write to a closed socket throws in native code and ends the app.
+            if (phase !== 'open') throw new Error(`The socket to ${host}:${port} is closed`);
+            socket.write(bytes);
+          },
+        });
       });
       const handleEnd = (cause?: unknown): void => {
         const previousPhase = phase;
@@ -51,6 +56,7 @@ export class TcpTransport implements Transport {
         if (phase === 'open') listener.onBytes(data as Uint8Array);
       });
       socket.on('error', handleEnd);
+      socket.on('end', () => handleEnd());
       socket.on('close', () => handleEnd());
       runOnAbort(signal, () => {
         phase = 'closed';
