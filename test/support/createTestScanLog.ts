@@ -6,7 +6,7 @@ import { ScanLog } from '../../src/core/scan-log/ScanLog';
 import type { ScanResult } from '../../src/core/scanning/ScanResult';
 import { Database } from '../../src/core/storage/Database';
 import { listScanEvents } from '../../src/core/storage/scanEventRepository';
-import { createScanResult } from './createScanResult';
+import { createTestScanResult } from './createTestScanResult';
 import { createTestConfiguration } from './createTestConfiguration';
 import { FakeClock } from './FakeClock';
 import { openTestConnection } from './openTestConnection';
@@ -36,7 +36,7 @@ export async function createTestScanLog(existingConnection?: SqlConnection) {
     appLifecycle,
     recordScan(value: string, overrides: Partial<ScanResult> = {}) {
       const arrival = { sequenceNumber: ++sequenceNumber, timeMs: clock.getWallTimeMs() };
-      scanLog.recordResult(createScanResult(value, { ...arrival, ...overrides }));
+      scanLog.recordResult(createTestScanResult(value, { ...arrival, ...overrides }));
     },
     /** Reads the database without flushing. */
     listStoredValues: async () =>

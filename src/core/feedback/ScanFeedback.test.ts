@@ -1,6 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FakeFeedbackPlayer } from '../../../dev/fakes/FakeFeedbackPlayer';
-import { createScanResult } from '../../../test/support/createScanResult';
+import { createTestScanResult } from '../../../test/support/createTestScanResult';
 import { createTestConfiguration } from '../../../test/support/createTestConfiguration';
 import { FakeClock } from '../../../test/support/FakeClock';
 import { MIN_UPDATE_INTERVAL_MS, UpdateScheduler } from '../common/UpdateScheduler';
@@ -20,7 +20,7 @@ async function createFeedback(profile = {}) {
     feedback,
     getNotice: () => feedback.store.getState().notice,
     reportScan(status, value = 'A', elapsedMs = 0) {
-      feedback.reportResult(createScanResult(value, { status }));
+      feedback.reportResult(createTestScanResult(value, { status }));
       clock.advanceByMs(elapsedMs);
     },
   };

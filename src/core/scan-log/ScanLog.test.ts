@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createTestScanLog } from '../../../test/support/createTestScanLog';
 import { MASKED_VALUE } from '../scanning/ScanResult';
 import { MAX_DUPLICATE_EVENT_COUNT, MAX_SCAN_EVENT_COUNT, RECENT_EVENT_AGE_MS } from './retention';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { createScanEvent } from '../../../test/support/createScanEvent';
 import { createCsvFile } from './createCsvFile';

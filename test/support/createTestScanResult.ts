@@ -1,7 +1,10 @@
 import type { ScanResult } from '../../src/core/scanning/ScanResult';
 
 /** Returns a posted scan of `value`, with `overrides` applied. */
-export function createScanResult(value: string, overrides: Partial<ScanResult> = {}): ScanResult {
+export function createTestScanResult(
+  value: string,
+  overrides: Partial<ScanResult> = {},
+): ScanResult {
   const deviceId = overrides.deviceId ?? 'ring-scanner';
   return {
     sequenceNumber: 1,
