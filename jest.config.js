@@ -17,6 +17,33 @@ const nodeProject = {
   transformIgnorePatterns: ['/node_modules/(?!css-what|@noble)'],
 };
 
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'css-what',
+  '@noble',
+];
+
+function createScreenProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  return {
+    displayName: platform,
+    preset,
+    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeLibraries.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
+  };
+}
+
 module.exports = {
   testTimeout: 30_000,
   projects: [
@@ -36,6 +63,8 @@ module.exports = {
       testMatch: ['<rootDir>/test/engines/**/*.test.ts'],
       globals: { BROWSER_ENGINE: 'webkit' },
     },
+    createScreenProject('ios'),
+    createScreenProject('android'),
     { ...nodeProject, displayName: 'ser2net', testMatch: ['<rootDir>/test/ser2net/**/*.test.ts'] },
   ],
 };

@@ -2,8 +2,8 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import type { TextStyle } from 'react-native';
+import JetBrainsMono_500Medium from '../../assets/fonts/JetBrainsMono-Medium-NoLigatures.ttf';
 
 export const FONT_SOURCES = {
   Inter_400Regular,
