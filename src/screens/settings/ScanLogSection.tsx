@@ -1,0 +1,54 @@
+import History from 'lucide-react-native/icons/history';
+import List from 'lucide-react-native/icons/list';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Section } from '../../ui/Section';
+import { SwitchRow } from '../../ui/Switch';
+import { useRuntime, useServices } from '../common/AppContext';
+import { useRunAction } from '../common/useRunAction';
+import { PageRow } from './PageRow';
+import { formatCount } from './settingDescriptions';
+
+/** Its own component, so that a scan renders these two rows and not the whole list. */
+export function ScanLogSection(): ReactElement {
+  const { configuration, scanLog } = useRuntime();
+  const { dialogs } = useServices();
+  const runAction = useRunAction();
+  const isLogEnabled = useStore(configuration.store, (state) => state.profile.logEnabled);
+  const eventCount = useStore(scanLog.store, (state) => state.events.length);
+
+  async function setLogEnabled(logEnabled: boolean): Promise<void> {
+    const isSaved = await runAction(() => configuration.updateProfile({ logEnabled }));
+    if (!isSaved || logEnabled || eventCount === 0) return;
+    const shouldClear = await dialogs.askConfirmation({
+      title: 'Clear the log too?',
+      message: `New scans are no longer logged. The log still holds ${formatCount(eventCount, 'event')}.`,
+      confirmLabel: 'Clear log',
+      cancelLabel: 'Keep events',
+      isDestructive: true,
+    });
+    if (!shouldClear) return;
+    await runAction(() => scanLog.clear(), {
+      title: 'Couldn’t clear the log',
+      message: 'The events are still there. Open Scan log and clear it again.',
+    });
+  }
+
+  return (
+    <Section title="Log">
+      <PageRow
+        page="ScanLog"
+        icon={List}
+        title="Scan log"
+        subtitle={formatCount(eventCount, 'event')}
+      />
+      <SwitchRow
+        icon={History}
+        title="Log scans"
+        subtitle="Kept only on this device"
+        value={isLogEnabled}
+        onChange={setLogEnabled}
+      />
+    </Section>
+  );
+}
