@@ -1,0 +1,44 @@
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Banner } from '../../ui/Banner';
+import { useRuntime } from '../common/AppContext';
+import { useOpenSettings } from './useOpenSettings';
+
+/** Explains why Bluetooth cannot be used. Renders nothing while it can. */
+export function BluetoothBanner(): ReactElement | null {
+  const bluetooth = useStore(useRuntime().devices.store, (state) => state.bluetooth);
+  const openSettings = useOpenSettings();
+  switch (bluetooth) {
+    case 'denied':
+      return (
+        <Banner
+          tone="warning"
+          icon={BluetoothOff}
+          title="Bluetooth access is off"
+          message="Allow it to find and connect readers."
+          action={{ label: 'Open settings', onPress: openSettings }}
+        />
+      );
+    case 'off':
+      return (
+        <Banner
+          tone="warning"
+          icon={BluetoothOff}
+          title="Bluetooth is off"
+          message="Turn it on in Control Center or Quick Settings."
+        />
+      );
+    case 'unsupported':
+      return (
+        <Banner
+          tone="neutral"
+          icon={BluetoothOff}
+          title="No Bluetooth"
+          message="Use a Wi-Fi adapter or a keyboard-mode scanner."
+        />
+      );
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,14 @@
+import type { Device } from '../../../core/configuration/schemas/deviceSchema';
+
+export function isBleReader({ kind }: Pick<Device, 'kind'>): boolean {
+  return kind === 'ble' || kind === 'distanceMeter';
+}
+
+export function isBluetoothReader(device: Device): boolean {
+  return isBleReader(device) || device.kind === 'bluetoothClassic';
+}
+
+/** Returns true if the device delivers bytes, which need a protocol, instead of whole values. */
+export function isStreamDevice(device: Device): boolean {
+  return isBluetoothReader(device) || device.kind === 'wifiSerial';
+}

@@ -1,0 +1,68 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import {
+  NdefError,
+  toNdefError,
+  type NdefRecord,
+  type NdefTagAccess,
+} from '../../../core/devices/ndef/NdefTagAccess';
+import { useRuntime } from '../../common/AppContext';
+
+export type NdefOutcome =
+  | { phase: 'read'; records: NdefRecord[] }
+  | { phase: 'written' }
+  | { phase: 'failed'; error: NdefError };
+
+type NdefState = { phase: 'idle' } | { phase: 'waiting' } | NdefOutcome;
+
+interface NdefOperation {
+  state: NdefState;
+  readTag(): Promise<void>;
+  writeTag(record: NdefRecord): Promise<void>;
+  cancelOperation(): void;
+}
+
+/** Runs one Read NDEF or Write NDEF at a time, and cancels it when the screen loses focus. */
+export function useNdefOperation(deviceId: string): NdefOperation {
+  const { devices } = useRuntime();
+  const [state, setState] = useState<NdefState>({ phase: 'idle' });
+  const controllerRef = useRef<AbortController | null>(null);
+  const cancelOperation = useCallback(() => controllerRef.current?.abort(), []);
+  useFocusEffect(useCallback(() => cancelOperation, [cancelOperation]));
+
+  async function runOperation(
+    operation: (tagAccess: NdefTagAccess, signal: AbortSignal) => Promise<NdefOutcome>,
+  ): Promise<void> {
+    cancelOperation();
+    devices.stopTestRead();
+    const controller = new AbortController();
+    controllerRef.current = controller;
+    setState({ phase: 'waiting' });
+
+    let nextState: NdefState;
+    try {
+      const tagAccess = devices.getTagAccess(deviceId);
+      if (!tagAccess) throw new NdefError('readerUnavailable');
+      nextState = await operation(tagAccess, controller.signal);
+    } catch (cause) {
+      const error = toNdefError(cause, 'readerUnavailable');
+      nextState = error.code === 'cancelled' ? { phase: 'idle' } : { phase: 'failed', error };
+    }
+    if (controllerRef.current === controller) setState(nextState);
+  }
+
+  return {
+    state,
+    cancelOperation,
+    readTag: () =>
+      runOperation(async (tagAccess, signal) => ({
+        phase: 'read',
+        records: await tagAccess.readNdef(signal),
+      })),
+    writeTag: (record) =>
+      runOperation(async (tagAccess, signal) => {
+        await tagAccess.writeNdef(record, signal);
+        return { phase: 'written' };
+      }),
+  };
+}
