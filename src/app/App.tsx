@@ -68,8 +68,9 @@ function RunningApp({ runtime, services }: { runtime: Runtime; services: Service
   return (
     <AppContext value={contextValue}>
       <ErrorBoundary>
-        <AppTabs />
-        <NoticeHost />
+        <NoticeHost>
+          <AppTabs />
+        </NoticeHost>
       </ErrorBoundary>
     </AppContext>
   );

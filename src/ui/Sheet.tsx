@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { IconButton } from './IconButton';
+import { SheetOverlayContext } from './SheetOverlayContext';
 import { Text } from './Text';
 import { createThemedStyles, useIsWideLayout } from './theme';
 import { MAX_BAR_FONT_SCALE, MOTION_DURATION_MS, RADIUS, SPACING } from './tokens';
@@ -43,6 +44,7 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const isMotionReduced = useReducedMotion();
+  const overlay = useContext(SheetOverlayContext);
   const { onClose, onBack } = panelProps;
   return (
     <Modal
@@ -73,6 +75,7 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
             <SheetPanel {...panelProps} />
           </View>
         </KeyboardAvoidingView>
+        {overlay}
       </GestureHandlerRootView>
     </Modal>
   );

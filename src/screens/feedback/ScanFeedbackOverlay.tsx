@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -6,6 +6,7 @@ import { MOTION_DURATION_MS, SPACING } from '../../ui/tokens';
 import { useRuntime } from '../common/AppContext';
 import { EdgeFlash } from './EdgeFlash';
 import { ScanToast } from './ScanToast';
+import { useKeyboardOverlap } from './useKeyboardOverlap';
 import { useScanAnnouncements } from './useScanAnnouncements';
 import { WaitingIndicator } from './WaitingIndicator';
 
@@ -18,10 +19,22 @@ export function ScanFeedbackOverlay(): ReactElement {
   const { feedback, scanning } = useRuntime();
   const notice = useStore(feedback.store, (state) => state.notice);
   const waitingCount = useStore(scanning.store, (state) => state.waitingCount);
+  const overlayRef = useRef<View>(null);
+  // On iOS the keyboard covers the bottom of the page instead of resizing it.
+  const { overlapHeight, measureView } = useKeyboardOverlap(overlayRef);
   useScanAnnouncements();
 
   return (
-    <View testID="scan-feedback" style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View
+      ref={overlayRef}
+      testID="scan-feedback"
+      onLayout={measureView}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.overlay,
+        { paddingBottom: overlapHeight + SPACING.md },
+      ]}
+    >
       {notice && <EdgeFlash notice={notice} />}
       {waitingCount > 0 && <WaitingIndicator waitingCount={waitingCount} />}
       {notice && (

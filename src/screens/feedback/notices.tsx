@@ -1,34 +1,16 @@
-import Check from 'lucide-react-native/icons/check';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useStore } from 'zustand';
-import type { IconSource } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { MOTION_DURATION_MS, SPACING, type Tone } from '../../ui/tokens';
+import { SheetOverlayContext } from '../../ui/SheetOverlayContext';
+import { MOTION_DURATION_MS, SPACING } from '../../ui/tokens';
 import { useRuntime } from '../common/AppContext';
-import { MAX_TOAST_FONT_SCALE, ToastCard } from './ToastCard';
+import { NoticeToast, type Notice } from './NoticeToast';
 
 const NOTICE_DURATION_MS = 5000;
-
-const TONE_ICONS: Record<Tone, IconSource> = {
-  neutral: Info,
-  accent: Info,
-  success: Check,
-  warning: TriangleAlert,
-  danger: X,
-};
-
-interface Notice {
-  tone: Tone;
-  title: string;
-  message?: string;
-}
+const PLACEMENT = { width: '100%', alignItems: 'center', paddingHorizontal: SPACING.md } as const;
 
 export const LOG_FAILURE_NOTICE = {
   tone: 'warning',
@@ -42,55 +24,48 @@ export function showNotice(notice: Notice): void {
   AccessibilityInfo.announceForAccessibility([notice.title, notice.message].join('. '));
 }
 
-/** Displays the notices of `showNotice`, and one each time the scan log starts to fail. */
-export function NoticeHost(): ReactElement {
+/** Displays the notices of `showNotice` over `children`, and one when the scan log starts to fail. */
+export function NoticeHost({ children }: { children: ReactNode }): ReactElement {
   const { scanLog } = useRuntime();
   const hasWriteFailure = useStore(scanLog.store, (state) => state.hasWriteFailure);
-  const insets = useSafeAreaInsets();
+  const topOffset = useSafeAreaInsets().top + SPACING.sm;
   const isMotionReduced = useReducedMotion();
+  const [visibleNotice, setVisibleNotice] = useState<Notice | null>(null);
 
   useEffect(() => {
     if (hasWriteFailure) showNotice(LOG_FAILURE_NOTICE);
   }, [hasWriteFailure]);
 
+  const sheetOverlay = visibleNotice && (
+    <View aria-hidden style={[styles.sheetOverlay, { top: topOffset }]}>
+      <NoticeToast notice={visibleNotice} />
+    </View>
+  );
   return (
-    <Toast
-      config={{ notice: renderNotice }}
-      topOffset={insets.top + SPACING.sm}
-      visibilityTime={NOTICE_DURATION_MS}
-      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : MOTION_DURATION_MS }}
-    />
+    <SheetOverlayContext value={sheetOverlay}>
+      {children}
+      <Toast
+        config={{ notice: renderNotice }}
+        topOffset={topOffset}
+        visibilityTime={NOTICE_DURATION_MS}
+        animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : MOTION_DURATION_MS }}
+        onShow={({ props }) => setVisibleNotice(props)}
+        onHide={() => setVisibleNotice(null)}
+      />
+    </SheetOverlayContext>
   );
 }
 
-function renderNotice({ props: notice, isVisible }: ToastConfigParams<Notice>): ReactElement {
+function renderNotice({ props, isVisible }: ToastConfigParams<Notice>): ReactElement {
   // The library keeps the last toast mounted outside the screen.
   return (
-    <View aria-hidden={!isVisible} style={styles.placement}>
-      <ToastCard icon={TONE_ICONS[notice.tone]} tone={notice.tone}>
-        <Text variant="headline" color="onToast" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
-          {notice.title}
-        </Text>
-        {notice.message !== undefined && (
-          <Text
-            variant="caption"
-            color="onToastMuted"
-            numberOfLines={4}
-            maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
-          >
-            {notice.message}
-          </Text>
-        )}
-      </ToastCard>
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      <NoticeToast notice={props} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  placement: {
-    width: '100%',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-    pointerEvents: 'box-none',
-  },
+  toast: { ...PLACEMENT, pointerEvents: 'box-none' },
+  sheetOverlay: { ...PLACEMENT, position: 'absolute', pointerEvents: 'none' },
 });

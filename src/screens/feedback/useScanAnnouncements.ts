@@ -34,7 +34,7 @@ export function useScanAnnouncements(): void {
 }
 
 function announceNotice(notice: ScanNotice, isOverlayVisible: boolean): void {
-  const message = `${describeNotice(notice)} · ${shortenValue(formatScanValue(notice.result))}`;
+  const message = `${describeNotice(notice)}\n${shortenValue(formatScanValue(notice.result))}`;
   if (notice.signal !== 'failed') {
     AccessibilityInfo.announceForAccessibility(message);
   } else if (isOverlayVisible) {

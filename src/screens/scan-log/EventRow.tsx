@@ -48,7 +48,11 @@ export const EventRow = memo(function EventRow({
       <View style={[styles.columns, hasLargeText && styles.stackedColumns]}>
         <View style={!hasLargeText && styles.mainColumn}>
           <MonoValue value={value} />
-          <Text variant="caption" color="textMuted" numberOfLines={hasLargeText ? 3 : 1}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={hasLargeText || event.errorText ? 3 : 1}
+          >
             {summary}
           </Text>
         </View>

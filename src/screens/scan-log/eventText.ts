@@ -31,10 +31,10 @@ export function describeRule({ ruleName, status }: ScanEvent): string | null {
   return ruleName ?? (status === 'posted' ? 'Focused field' : null);
 }
 
-/** Returns the second line of a row. A reason comes first, because the end may be cut off. */
+/** Returns the second line of a row. */
 export function summarizeEvent(event: ScanEvent): string {
   const { errorText, deviceName, repeatCount } = event;
-  if (errorText) return `${errorText} · ${deviceName}`;
+  if (errorText) return `${deviceName} · ${errorText}`;
   const detail = repeatCount > 1 ? `repeated ${repeatCount} times` : describeRule(event);
   return detail ? `${deviceName} · ${detail}` : deviceName;
 }
