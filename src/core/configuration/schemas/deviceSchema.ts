@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createIntegerField, isIntegerInRange, parseInteger } from './integerField';
 
-const MAX_NAME_LENGTH = 80;
+export const MAX_NAME_LENGTH = 80;
 const MAX_TEXT_LENGTH = 200;
 const PORT_RANGE = { min: 1, max: 65535 };
 const RSSI_RANGE_DBM = { min: -100, max: -20 };
