@@ -15,7 +15,7 @@ const AFTER_ACTION_OPTIONS = ruleSchema.shape.afterAction
 /** Where the value goes, and what happens after it. */
 export function TargetFields({ isNewRule }: { isNewRule: boolean }): ReactElement {
   const { control, getValues, setValue } = useFormContext<Rule>();
-  const { bridge } = useRuntime();
+  const { browser } = useRuntime();
   const { field: afterAction } = useController({ control, name: 'afterAction' });
   const suggestedNameRef = useRef('');
   const suggestedPatternRef = useRef(getValues('urlPattern'));
@@ -28,7 +28,7 @@ export function TargetFields({ isNewRule }: { isNewRule: boolean }): ReactElemen
       setValue('name', label, { shouldDirty: true });
     }
     // The page may have been opened, or navigated, after the editor suggested its pattern.
-    const pageUrl = bridge.getPageUrl();
+    const pageUrl = browser.store.getState().url;
     if (isNewRule && pageUrl !== null && urlPattern === suggestedPatternRef.current) {
       suggestedPatternRef.current = suggestUrlPattern(pageUrl);
       setValue('urlPattern', suggestedPatternRef.current, { shouldValidate: true });

@@ -1,0 +1,41 @@
+import type { PageCommand, PageMessage } from '../../src/core/bridge/messages';
+import { HELLO_MESSAGE } from '../../src/core/bridge/wireFormat';
+import type { Runtime } from '../../src/core/createRuntime';
+
+export interface ScriptedPage {
+  /** Every command after the handshake, in order. */
+  commands: PageCommand[];
+  send(message: PageMessage): void;
+}
+
+/**
+ * Stands in for a document with the page script, for tests without a DOM. It uses the real wire
+ * format, and answers each command with the message that `createReply` returns, if any.
+ */
+export function connectScriptedPage(
+  { bridge, browser }: Runtime,
+  url: string,
+  createReply: (command: PageCommand) => PageMessage | undefined = () => undefined,
+): ScriptedPage {
+  const commands: PageCommand[] = [];
+  let pageToken: string | null = null;
+
+  function send(message: PageMessage): void {
+    browser.handleMessage(`${pageToken} ${JSON.stringify(message)}`, url);
+  }
+
+  function receiveCommand(json: string): void {
+    const { token, command } = JSON.parse(json) as { token: string; command: PageCommand };
+    pageToken ??= token;
+    if (command.type !== 'connect') commands.push(command);
+    const reply: PageMessage | undefined =
+      command.type === 'connect' ? { type: 'ready', url } : createReply(command);
+    if (reply) void Promise.resolve(reply).then(send);
+  }
+
+  bridge.attach((script) =>
+    new Function('window', 'location', script)({ __scanBrowser: receiveCommand }, new URL(url)),
+  );
+  browser.handleMessage(HELLO_MESSAGE, url);
+  return { commands, send };
+}
