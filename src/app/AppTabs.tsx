@@ -70,8 +70,8 @@ export function AppTabs(): ReactElement {
 
 /** Switches to the Browser, and returns a function that switches back to the current tab. */
 function showBrowserTemporarily(navigation: NavigationContainerRef<TabParamList>): () => void {
-  const { routes, index } = navigation.getRootState();
-  const previousTabName = routes[index]?.name as keyof TabParamList;
+  const state = navigation.getRootState();
+  const previousTabName = state?.routes[state.index]?.name as keyof TabParamList;
   navigation.navigate('Browser');
   return () => {
     if (navigation.isReady()) navigation.navigate(previousTabName);

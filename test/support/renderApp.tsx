@@ -1,6 +1,5 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { Dimensions } from 'react-native';
 import { createFakeDeviceServices } from '../../dev/fakes/devices/createFakeDeviceServices';
 import { FakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
 import { FakeDialogs } from '../../dev/fakes/FakeDialogs';
@@ -19,10 +18,8 @@ import type { TabParamList } from '../../src/screens/common/routes';
 import { FakeClock } from './FakeClock';
 import { FakePageView } from './FakePageView';
 import { openTestConnection } from './openTestConnection';
+import { setWindowSize, type SizeName } from './setWindowSize';
 
-const WINDOW_SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
-
-type SizeName = keyof typeof WINDOW_SIZES;
 type TestServices = ReturnType<typeof createTestServices>;
 
 interface RenderAppOptions extends Scenario {
@@ -54,11 +51,6 @@ export function createTestServices() {
     filePicker: new FakeFilePicker(),
     appVersion: '1.0.0',
   };
-}
-
-function setWindowSize(sizeName: SizeName) {
-  const size = { ...WINDOW_SIZES[sizeName], scale: 2, fontScale: 1 };
-  Dimensions.set({ window: size, screen: size });
 }
 
 /** Renders the whole app over the real core, in-memory SQLite, fake readers and a fake clock. */

@@ -1,0 +1,10 @@
+import { Dimensions } from 'react-native';
+
+const WINDOW_SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
+
+export type SizeName = keyof typeof WINDOW_SIZES;
+
+export function setWindowSize(sizeName: SizeName): void {
+  const size = { ...WINDOW_SIZES[sizeName], scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+}
