@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 
 const OUTPUT_PATH = 'src/core/bridge/pageScript.generated.ts';
-const MAX_SCRIPT_BYTES = 40_000;
+const MAX_SCRIPT_BYTES = 50_000;
 
 const { outputFiles } = buildSync({
   entryPoints: ['src/page-script/index.ts'],
@@ -11,7 +11,7 @@ const { outputFiles } = buildSync({
   minify: true,
   write: false,
   format: 'iife',
-  target: ['safari16', 'chrome90'],
+  target: ['safari16.4', 'chrome100'],
   legalComments: 'none',
 });
 const script = outputFiles.map(({ text }) => text).join('');

@@ -37,6 +37,7 @@ export class PageBridge {
   private injectScript: ((script: string) => void) | null = null;
   private urlFilter: (url: string) => boolean = () => true;
   private settings: PageSettings | null = null;
+  private lostDocument: PageDocument | null = null;
   /** Saves parsing the same URL for every message. */
   private verifiedSenderUrl: string | null = null;
 
@@ -95,9 +96,16 @@ export class PageBridge {
 
   /** Forgets the document after a failed load, a dead renderer or a return to the blank page. */
   handlePageLost(): void {
+    this.lostDocument = this.document ?? this.lostDocument;
     this.tokenOffers.revokeOffers();
     this.lifecycle.setDocument(null);
     this.pendingRequests.forEach((request) => request.cancel());
+  }
+
+  /** Undoes `handlePageLost`, for a web view that kept its document behind a failed load. */
+  restoreLostPage(): void {
+    this.lifecycle.setDocument(this.lostDocument);
+    this.sendCommand({ type: 'resume' });
   }
 
   setSuspended(isSuspended: boolean): void {

@@ -80,8 +80,7 @@ export class PageLoader {
     if (this.isCoveringPreviousPage(this.store.getState().failure)) {
       const canGoBack = this.hasBackEntry;
       this.store.setState({ url: this.viewUrl, failure: null, isRetrying: false, canGoBack });
-      this.bridge.setLoading(true);
-      this.setLoadProgress(1);
+      this.bridge.restoreLostPage();
     } else {
       this.beginTraversal();
       this.view?.goBack();

@@ -31,7 +31,7 @@ const PAGE_FAILURES: Record<DeliveryFailure, (detail: string) => ScanOutcome> = 
   tooLong: (maxLength) => createError(`Too long: the field holds ${maxLength} characters`),
   notNumber: () => createError('The field takes only a number'),
   notDate: () => createError('The field takes only a date or time'),
-  unsupportedCharacters: () => createError('The field can’t hold line breaks or outer spaces'),
+  lineBreak: () => createError('The field can’t hold more than one line'),
   unknownOption: () => createError('The list has no such option'),
   valueReverted: () => createError('The page refused the value'),
   eventNotConfirmed: () => createError('The page didn’t confirm the scan'),

@@ -57,7 +57,7 @@ const failureSchema = z.enum([
   'tooLong',
   'notNumber',
   'notDate',
-  'unsupportedCharacters',
+  'lineBreak',
   'unknownOption',
   'valueReverted',
   'eventNotConfirmed',

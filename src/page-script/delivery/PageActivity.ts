@@ -1,0 +1,47 @@
+import { checkPendingWaits } from '../dom/waiting';
+
+/** What the page is doing, and so whether it can take a delivery now. */
+export class PageActivity {
+  /** True from the start of a delivery until the page has had time to consume its value. */
+  isDelivering = false;
+  isNavigating = false;
+  private holdCount = 0;
+  private isIdleAwaited = false;
+
+  constructor(private readonly reportIdle: () => void) {}
+
+  get isBusy(): boolean {
+    return this.isNavigating || this.holdCount > 0;
+  }
+
+  /** Keeps the page busy until the returned function is called. Call it once. */
+  acquireHold(): () => void {
+    this.holdCount += 1;
+    return () => {
+      this.holdCount -= 1;
+      this.reportIfIdle();
+    };
+  }
+
+  holdUntil(promise: Promise<void>): void {
+    void promise.finally(this.acquireHold());
+  }
+
+  setNavigating(isNavigating: boolean): void {
+    this.isNavigating = isNavigating;
+    checkPendingWaits();
+    this.reportIfIdle();
+  }
+
+  /** Calls `reportIdle` once, as soon as the page is not busy. */
+  requestIdleReport(): void {
+    this.isIdleAwaited = true;
+    this.reportIfIdle();
+  }
+
+  private reportIfIdle(): void {
+    if (!this.isIdleAwaited || this.isBusy) return;
+    this.isIdleAwaited = false;
+    this.reportIdle();
+  }
+}

@@ -1,0 +1,93 @@
+import type { Page } from 'playwright-core';
+import { PAGE_SCRIPT } from '../../src/core/bridge/pageScript.generated';
+import type { BrowserSession } from '../../src/core/browser/BrowserSession';
+
+const BINDING_NAME = '__postToApp';
+
+/** The ways in which a real web view is weaker than the DevTools protocol. */
+export interface BridgeFaults {
+  /** Android may run the page script only when the load has finished. */
+  isScriptLate?: boolean;
+  shouldDropMessage?(data: string): boolean;
+}
+
+/**
+ * Makes `page` the session's web view. As with react-native-webview, injected scripts return
+ * nothing, any frame can post a message, and the page script runs in the top frame alone, twice.
+ */
+export async function attachChromiumPage(
+  page: Page,
+  session: BrowserSession,
+  faults: BridgeFaults = {},
+) {
+  const devtools = await page.context().newCDPSession(page);
+  const { frameTree } = await devtools.send('Page.getFrameTree');
+  const topFrameId = frameTree.frame.id;
+  const originsByContextId = new Map<number, string>();
+
+  // A script for a document that is gone is lost without an error, as on a phone.
+  const injectScript = (expression: string) =>
+    void devtools.send('Runtime.evaluate', { expression }).catch(() => undefined);
+  const reportUrl = (url: string) =>
+    session.handleUrlChange({ url, canGoBack: false, canGoForward: false });
+
+  devtools.on('Runtime.executionContextCreated', ({ context }) =>
+    originsByContextId.set(context.id, context.origin),
+  );
+  devtools.on('Runtime.bindingCalled', ({ name, payload, executionContextId }) => {
+    if (name !== BINDING_NAME || faults.shouldDropMessage?.(payload)) return;
+    session.handleMessage(payload, originsByContextId.get(executionContextId) ?? 'null');
+  });
+  devtools.on('Page.frameStartedLoading', ({ frameId }) => {
+    if (frameId !== topFrameId) return;
+    // The caller navigates the page, which after a failure stands for the Retry button.
+    if (session.store.getState().failure?.reason === 'loadFailed') session.reload();
+    session.handleLoadProgress(0.1);
+  });
+  devtools.on('Page.frameStoppedLoading', ({ frameId }) => {
+    if (frameId !== topFrameId) return;
+    injectScript(PAGE_SCRIPT);
+    session.handleLoadProgress(1);
+  });
+  devtools.on('Page.frameNavigated', ({ frame }) => {
+    if (frame.id !== topFrameId) return;
+    if (frame.unreachableUrl)
+      session.handleLoadError({ url: frame.unreachableUrl, description: 'net::ERR_FAILED' });
+    else reportUrl(frame.url + (frame.urlFragment ?? ''));
+  });
+  devtools.on(
+    'Page.navigatedWithinDocument',
+    ({ frameId, url }) => frameId === topFrameId && reportUrl(url),
+  );
+  page.on('crash', () => session.handleRendererCrash());
+
+  const ignoreCommand = () => undefined;
+  const attachView = () =>
+    session.attachView({
+      injectScript,
+      goBack: ignoreCommand,
+      goForward: ignoreCommand,
+      reload: ignoreCommand,
+      stopLoading: ignoreCommand,
+      requestFocus: ignoreCommand,
+    });
+  attachView();
+  const unsubscribe = session.store.subscribe((state, previousState) => {
+    if (state.viewKey !== previousState.viewKey) attachView();
+  });
+
+  const source = `window.ReactNativeWebView = { postMessage: (data) => ${BINDING_NAME}(String(data)) };
+    if (window === top && ${!faults.isScriptLate}) {${PAGE_SCRIPT}}`;
+  await devtools.send('Page.enable');
+  await devtools.send('Runtime.enable');
+  await devtools.send('Runtime.addBinding', { name: BINDING_NAME });
+  await devtools.send('Page.addScriptToEvaluateOnNewDocument', { source, runImmediately: true });
+
+  return {
+    devtools,
+    detach() {
+      unsubscribe();
+      devtools.removeAllListeners();
+    },
+  };
+}
