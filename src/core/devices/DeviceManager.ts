@@ -113,7 +113,11 @@ export class DeviceManager {
   /** Shows the device's next reading in `testRead` in place of posting it. */
   startTestRead(deviceId: string): void {
     this.testRead.start(deviceId);
-    if (this.isBuiltinNfc(deviceId) && this.store.getState().canScanTag) void this.scanTag();
+    if (!this.isBuiltinNfc(deviceId) || !this.store.getState().canScanTag) return;
+    void this.scanTag().then(() => {
+      const isSheetDismissed = this.store.getState().testRead?.phase === 'waiting';
+      if (isSheetDismissed) this.testRead.stop();
+    });
   }
 
   stopTestRead(): void {

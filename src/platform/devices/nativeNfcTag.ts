@@ -5,6 +5,7 @@ import NfcManager, {
   type NdefRecord,
   type TagEvent,
 } from 'react-native-nfc-manager';
+import { decodeNdefMessage, encodeNdefMessage } from '../../core/devices/ndef/ndefMessage';
 import { NdefError } from '../../core/devices/ndef/NdefTagAccess';
 import type { NfcTag, NfcTagContent } from '../../core/devices/nfc/NfcAdapter';
 
@@ -25,7 +26,9 @@ export function mapTagContent(tag: TagEvent | null): NfcTagContent {
 
 async function readMessage(): Promise<Uint8Array> {
   try {
-    return encodeRecords((await NfcManager.ndefHandler.getNdefMessage())?.ndefMessage);
+    const tag = await NfcManager.ndefHandler.getNdefMessage();
+    // A write is verified byte by byte, and the library lays out a 255-byte payload differently.
+    return encodeNdefMessage(decodeNdefMessage(encodeRecords(tag?.ndefMessage)));
   } catch (error) {
     // iOS reports an empty tag as an error.
     if (error instanceof NfcError.ZeroLengthMessage) return new Uint8Array();

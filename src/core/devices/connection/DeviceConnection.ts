@@ -65,6 +65,7 @@ export class DeviceConnection {
   updateDevice(device: Device): void {
     const previous = this.device;
     this.device = device;
+    if (device.bleId !== previous.bleId) this.setStatus({ characteristics: [] });
     if (this.shouldBeConnected && hasTransportChange(previous, device)) {
       this.retryIndex = 0;
       this.setStatus({ isLost: false });

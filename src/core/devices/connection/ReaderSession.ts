@@ -67,7 +67,7 @@ export class ReaderSession {
   }
 
   dispose(): void {
-    if (this.isInventoryRunning) this.setInventoryRunning(false);
+    this.isInventoryRunning = false;
     this.poller?.dispose();
     this.poller = null;
     this.decoder.dispose();

@@ -67,7 +67,7 @@ export class TcpTransport implements Transport {
   }
 
   private classifyError(error: unknown): ConnectionFailure {
-    // react-native-tcp-socket reports the system's message and no error code.
+    // react-native-tcp-socket reports only the system's message, with no error code.
     const message = String(error);
     if (/refused/i.test(message)) return 'refused';
     if (this.options.localNetworkDeniedPattern.test(message)) return 'localNetworkDenied';
