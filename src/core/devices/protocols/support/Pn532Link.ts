@@ -3,7 +3,7 @@ import { sumBytes } from '../../bytes';
 import { BinaryFramer } from './BinaryFramer';
 
 // Frame: preamble 00, start code 00 FF, length, length checksum, data, data checksum, postamble 00.
-const ACK_FRAME = Uint8Array.of(0x00, 0x00, 0xff, 0x00, 0xff, 0x00);
+export const PN532_ACK_FRAME = Uint8Array.of(0x00, 0x00, 0xff, 0x00, 0xff, 0x00);
 const ACK_LENGTH = 4;
 const DATA_OFFSET = 4;
 const HOST_TO_CHIP = 0xd4;
@@ -56,7 +56,7 @@ export class Pn532Link {
     return new Promise((resolve) => {
       const cancelTimer = clock.startTimer(PN532_RESPONSE_TIMEOUT_MS, () => {
         // An ACK from the host cancels the pending command.
-        write(ACK_FRAME);
+        write(PN532_ACK_FRAME);
         settle(null);
       });
       const settle = (response: Uint8Array | null): void => {
