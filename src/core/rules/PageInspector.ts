@@ -19,7 +19,7 @@ export interface PickingState {
 export type RuleTestResult =
   | { status: 'rejected'; errorText: string }
   | { status: 'noPage'; fields: FieldValue[] }
-  | { status: 'failed'; fields: FieldValue[]; errorText: string }
+  | { status: 'failed'; fields: FieldValue[]; errorText: string; missingSelectors: string[] }
   | { status: 'filled'; fields: FieldValue[]; fieldLabel: string | null };
 
 interface PageInspectorOptions {
@@ -93,7 +93,15 @@ export class PageInspector {
     if (this.bridge.getPageUrl() === null) return { status: 'noPage', fields };
     const { status, errorText, fieldLabel } = await this.scanning.testFields(rule, fields);
     if (status === 'posted') return { status: 'filled', fields, fieldLabel };
-    return { status: 'failed', fields, errorText: errorText ?? 'No target field' };
+    const selectors = fields.map(({ selector }) => selector);
+    const statuses = status === 'noTarget' ? await this.checkSelectors(selectors) : null;
+    const missingSelectors = selectors.filter((_, index) => statuses?.[index] === 'missing');
+    return {
+      status: 'failed',
+      fields,
+      errorText: errorText ?? 'No target field',
+      missingSelectors,
+    };
   }
 
   private startPickingInDocument(): void {

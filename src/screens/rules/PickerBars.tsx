@@ -95,7 +95,7 @@ function PickingStatus({ selection, fieldCount, hasBlockedFrame }: PickingState)
         icon={TextCursorInput}
         iconTone="neutral"
         title={formatFieldCount(fieldCount)}
-        subtitle="Links and buttons still work, to reach other fields."
+        subtitle="Links and buttons still work."
       />
     );
   }

@@ -32,14 +32,14 @@ export function FilterFields(): ReactElement {
         name="valueRegex"
         label="Value pattern"
         placeholder="Any value"
-        hint={'Optional regular expression. ^\\d{13}$ accepts only 13 digits.'}
+        hint={'Optional regular expression. ^\\d{13}$ means 13 digits.'}
         isTechnical
       />
       {valueRegex ? (
         <IntegerField
           name="captureGroup"
           label="Capture group"
-          hint="0 sends the whole match. 1 sends only the part in the first ( )."
+          hint="0 sends the whole match, 1 the first part in brackets."
         />
       ) : null}
     </>

@@ -186,6 +186,15 @@ describe('Test', () => {
     expect(screen.getByText('24')).toBeOnTheScreen();
   });
 
+  test('marks the selector that the page does not have', async () => {
+    const editor = await openEditor({ rule: sku, outcome: 'noField', selectorStatus: 'missing' });
+    await editor.fill('Sample value', 'ABC');
+
+    await editor.press('Test');
+
+    expect(await screen.findByText('not found')).toBeOnTheScreen();
+  });
+
   test('sends nothing to the page for a rejected sample', async () => {
     const editor = await openEditor({ rule: { ...sku, valueRegex: '^\\d{8}$' } });
     await editor.fill('Sample value', 'ABC');

@@ -23,7 +23,7 @@ export function RuleTestBar(): ReactElement {
 
   async function testRule(rule: Rule): Promise<void> {
     if (sampleValue === '') {
-      setSampleError('Type or scan a value to test with.');
+      setSampleError('Type a value to test with.');
       return;
     }
     Keyboard.dismiss();

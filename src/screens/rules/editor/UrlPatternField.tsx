@@ -6,6 +6,7 @@ import { matchesUrlPattern, suggestUrlPattern } from '../../../core/rules/urlPat
 import { Button } from '../../../ui/Button';
 import type { FieldProps } from '../../../ui/Field';
 import { FormTextField } from '../../../ui/FormTextField';
+import { SPACING } from '../../../ui/tokens';
 import { useOpenPageUrl } from '../useOpenPageUrl';
 
 export function UrlPatternField(): ReactElement {
@@ -19,7 +20,7 @@ export function UrlPatternField(): ReactElement {
         control={control}
         name="urlPattern"
         label="On pages matching"
-        placeholder="*/receiving*"
+        placeholder="Address, or * for every page"
         isTechnical
         {...getHint(pageUrl !== null && urlPattern !== '', isMatching)}
       />
@@ -42,12 +43,12 @@ export function UrlPatternField(): ReactElement {
 }
 
 function getHint(canCompare: boolean, isMatching: boolean): Pick<FieldProps, 'hint' | 'hintTone'> {
-  if (!canCompare) return { hint: 'The page’s whole address. * stands for any text.' };
+  if (!canCompare) return { hint: '* stands for any text, as in */receiving*' };
   return isMatching
     ? { hint: 'Matches the open page', hintTone: 'success' }
     : { hint: 'Doesn’t match the open page', hintTone: 'warning' };
 }
 
 const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-start', marginTop: 4 },
+  action: { alignSelf: 'flex-start', marginTop: SPACING.xs },
 });

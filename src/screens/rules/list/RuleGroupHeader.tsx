@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { matchesUrlPattern } from '../../../core/rules/urlPattern';
 import { Icon } from '../../../ui/Icon';
+import { MonoValue } from '../../../ui/MonoValue';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { useOpenPageUrl } from '../useOpenPageUrl';
@@ -16,9 +17,13 @@ export const RuleGroupHeader = memo(function RuleGroupHeader({
   return (
     <View accessible role="heading" style={styles.header}>
       <Icon source={Link} size={14} color="textMuted" />
-      <Text variant="monoCaption" color="textMuted" numberOfLines={2} style={styles.pattern}>
-        {urlPattern === '*' ? '* (every page)' : urlPattern}
-      </Text>
+      <View style={styles.pattern}>
+        <MonoValue
+          value={urlPattern === '*' ? '* (every page)' : urlPattern}
+          variant="monoCaption"
+          color="textMuted"
+        />
+      </View>
       {pageUrl !== null && matchesUrlPattern(urlPattern, pageUrl) && (
         <Text variant="caption" color="success">
           Matches open page
@@ -31,11 +36,12 @@ export const RuleGroupHeader = memo(function RuleGroupHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    columnGap: 6,
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
-  pattern: { flex: 1 },
+  pattern: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

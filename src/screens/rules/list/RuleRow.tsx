@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactElement } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
 import type { Rule } from '../../../core/configuration/schemas/ruleSchema';
 import type { RulePosition } from '../../../core/rules/ruleOrder';
@@ -8,13 +8,13 @@ import { Icon } from '../../../ui/Icon';
 import { useListDetail } from '../../../ui/ListDetailContext';
 import { Switch } from '../../../ui/Switch';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles } from '../../../ui/theme';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../ui/tokens';
+import { MIN_TARGET_SIZE, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import type { RulesParamList } from '../routes';
 import { describeHidingRule } from '../ruleTexts';
 import { useDeleteRule } from '../useDeleteRule';
 import { useSourceDevices } from '../useSourceDevices';
+import { RuleCard } from './RuleCard';
 import { RuleNote } from './RuleNote';
 import { listSummaryParts, RuleSummary } from './RuleSummary';
 import { useRuleActions } from './useRuleActions';
@@ -37,7 +37,6 @@ export const RuleRow = memo(function RuleRow({
   hidingRule,
   isSelected,
 }: RuleRowProps): ReactElement {
-  const styles = useStyles();
   const { openDetail } = useListDetail<RulesParamList>();
   const { setEnabled, moveByOffset, moveAbove } = useRuleActions(rule);
   const deleteRule = useDeleteRule();
@@ -54,14 +53,7 @@ export const RuleRow = memo(function RuleRow({
   }
 
   return (
-    <View
-      style={[
-        styles.card,
-        isFirstInGroup && styles.first,
-        isLastInGroup && styles.last,
-        isSelected && styles.selected,
-      ]}
-    >
+    <RuleCard isFirstInGroup={isFirstInGroup} isLastInGroup={isLastInGroup} isSelected={isSelected}>
       <View style={styles.row}>
         <Sortable.Handle style={styles.handle}>
           <Icon source={GripVertical} size={18} color="textMuted" />
@@ -103,21 +95,12 @@ export const RuleRow = memo(function RuleRow({
           onPress={openEditor}
         />
       )}
-    </View>
+    </RuleCard>
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  selected: { backgroundColor: colors.accentFill },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
   handle: { width: MIN_TARGET_SIZE, height: 64, alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.md, paddingRight: SPACING.sm },
-}));
+});

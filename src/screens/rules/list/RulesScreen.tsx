@@ -25,7 +25,7 @@ export function RulesScreen(): ReactElement {
         <EmptyState
           icon={Crosshair}
           title="No rules yet; scans go to the focused field."
-          message="Open your page in the Browser, then create a rule and tap the field that gets the scans."
+          message="Open your page in the Browser. Then create a rule and pick its field."
         >
           <Button {...buttonProps} />
         </EmptyState>
