@@ -4,7 +4,7 @@ import type { Duplex } from 'node:stream';
 import { createWebSocketStream, WebSocketServer } from 'ws';
 import { LOOPBACK_HOST, RELAY_PORT, TCP_ADAPTER_PORT } from './ports';
 
-export interface TcpAdapter {
+interface TcpAdapter {
   port: number;
   relayPort: number;
   close(): Promise<void>;

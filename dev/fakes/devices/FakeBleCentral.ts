@@ -49,7 +49,7 @@ export class FakeBleCentral implements BleCentral {
   }
 
   /** Sends one advertisement from each reader in range. Each scan starts with one such round. */
-  advertisePeripherals(): void {
+  private advertisePeripherals(): void {
     for (const { options, isInRange } of this.peripherals) {
       if (!this.isAdvertising || !isInRange) continue;
       const { peripheralId, name, rssiDbm, advertisedServiceUuids: serviceUuids } = options;

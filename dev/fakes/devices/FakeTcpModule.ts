@@ -1,7 +1,7 @@
 import type { TcpModule, TcpSocket } from '../../../src/core/devices/transports/TcpTransport';
 import { FakeTcpSocket } from './FakeTcpSocket';
 
-export type TcpFault = 'refused' | 'timeout' | 'localNetworkDenied';
+type TcpFault = 'refused' | 'timeout' | 'localNetworkDenied';
 
 /** The messages that iOS gives. */
 export const TCP_FAULT_MESSAGES = {

@@ -11,13 +11,13 @@ import type { DeviceServices } from './DeviceServices';
 export const DISCOVERY_DURATION_MS = 15_000;
 export const MAX_DISCOVERY_RESULT_COUNT = 200;
 
-export interface NearbyBeacon {
+interface NearbyBeacon {
   beaconId: string;
   rssiDbm: number;
 }
 
 /** Both lists are in order of first sighting, so that a row does not move under a finger. */
-export interface DiscoveryState {
+interface DiscoveryState {
   phase: 'idle' | 'searching' | 'finished';
   readers: readonly NearbyReader[];
   beacons: readonly NearbyBeacon[];

@@ -2,7 +2,7 @@ import type { Clock } from '../../common/Clock';
 
 export const BEACON_EXIT_TIMEOUT_MS = 10_000;
 /** The signal of a stationary beacon fluctuates, so a beacon leaves at a weaker level than it enters. */
-export const BEACON_HYSTERESIS_DB = 8;
+const BEACON_HYSTERESIS_DB = 8;
 
 export class BeaconRangeTracker {
   /** The last sighting of each beacon in range, oldest first. */

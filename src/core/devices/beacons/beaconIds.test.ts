@@ -1,5 +1,5 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createAdvertisement } from '../../../../dev/fakes/devices/fakeAdvertisements';
 import { getBeaconId } from './beaconIds';
 

@@ -1,6 +1,6 @@
 import type { Device } from '../../configuration/schemas/deviceSchema';
 
-export type MeterSettings = Pick<Device, 'kind' | 'protocol' | 'parser'>;
+type MeterSettings = Pick<Device, 'kind' | 'protocol' | 'parser'>;
 
 export interface BleProfile {
   /** Shown to the user in the list of nearby devices. */

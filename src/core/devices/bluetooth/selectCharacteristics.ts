@@ -6,7 +6,7 @@ import { normalizeUuid } from './normalizeUuid';
 /** Generic Attribute, Battery, HID and Nordic's firmware update notify, but never with readings. */
 const NON_DATA_SERVICE_UUIDS = ['1801', '180f', '1812', 'fe59'];
 
-export interface CharacteristicSelection {
+interface CharacteristicSelection {
   input: BleCharacteristic;
   output: BleCharacteristic | undefined;
   /** Set if `input` is the data characteristic of a known profile. */

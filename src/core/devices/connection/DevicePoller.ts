@@ -2,7 +2,7 @@ import type { CancelTimer, Clock } from '../../common/Clock';
 import { decodeEscapes } from '../decodeEscapes';
 
 export const POLL_INTERVAL_MS = 1_000;
-export const MAX_UNANSWERED_POLL_COUNT = 3;
+const MAX_UNANSWERED_POLL_COUNT = 3;
 
 interface DevicePollerOptions {
   pollCommand: string;
