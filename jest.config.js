@@ -56,6 +56,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'browser',
       testMatch: ['<rootDir>/test/{browser,engines}/**/*.test.ts'],
+      globals: { BROWSER_ENGINE: 'chromium' },
     },
     {
       ...nodeProject,

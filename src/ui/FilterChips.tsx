@@ -32,6 +32,7 @@ export function FilterChips<Value>({
         >
           <StatusPill
             isLarge
+            isSolid={option.value === value}
             label={option.label}
             icon={option.icon}
             tone={option.value === value ? 'accent' : 'neutral'}

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
@@ -13,6 +13,7 @@ import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from './tokens';
 
 /** Leaves room for the error below the focused field. */
 const KEYBOARD_CLEARANCE = 56;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface ScreenProps {
   title: string;
@@ -21,6 +22,17 @@ interface ScreenProps {
   /** Set to `false` if `children` hold their own list. They then get no padding. */
   isScrollable?: boolean;
   children: ReactNode;
+}
+
+/** Returns the props of a scroll view that draws a line below the header once it is scrolled. */
+function useScrollEdge(): Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle' | 'style'> {
+  const styles = useStyles();
+  const [isScrolled, setIsScrolled] = useState(false);
+  return {
+    onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+    scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
+    style: [styles.scroller, isScrolled && styles.scrolled],
+  };
 }
 
 /** The root screen of a tab, with a large title. */
@@ -32,6 +44,7 @@ export function ListScreen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollEdgeProps = useScrollEdge();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[styles.column, styles.header]}>
@@ -48,7 +61,9 @@ export function ListScreen({
         {actions}
       </View>
       {isScrollable ? (
-        <ScrollView contentContainerStyle={[styles.column, styles.content]}>{children}</ScrollView>
+        <ScrollView {...scrollEdgeProps} contentContainerStyle={[styles.column, styles.content]}>
+          {children}
+        </ScrollView>
       ) : (
         <View style={[styles.column, styles.fill]}>{children}</View>
       )}
@@ -66,6 +81,7 @@ export function DetailScreen({
 }: ScreenProps & { footer?: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollEdgeProps = useScrollEdge();
   const navigation = useNavigation();
   const route = useRoute();
   const { selectedRoute } = useListDetail();
@@ -99,7 +115,7 @@ export function DetailScreen({
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_CLEARANCE + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
-          style={styles.fill}
+          {...scrollEdgeProps}
           contentContainerStyle={styles.scrollContent}
         >
           <View style={[styles.column, styles.content]}>{children}</View>
@@ -134,6 +150,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   headerWithBack: { gap: SPACING.xs, paddingLeft: 0 },
   title: { flex: 1 },
+  scroller: { flex: 1, borderTopWidth: 1, borderTopColor: colors.background },
+  scrolled: { borderTopColor: colors.border },
   scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,

@@ -1,5 +1,6 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -11,7 +12,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { IconButton } from './IconButton';
 import { SheetOverlayContext } from './SheetOverlayContext';
 import { Text } from './Text';
@@ -20,6 +20,7 @@ import { MAX_BAR_FONT_SCALE, MOTION_DURATION_MS, RADIUS, SPACING } from './token
 
 const MAX_SHEET_WIDTH = 560;
 const MAX_TALL_SHEET_HEIGHT = 860;
+const ENTRY_OFFSET = 64;
 const DRAG_ACTIVATION_DISTANCE = 8;
 const DRAG_DISMISS_DISTANCE = 96;
 
@@ -93,7 +94,12 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const dragOffset = useSharedValue(0);
+  const bottomInset = isWide ? 0 : insets.bottom;
+  // Without a footer, the content scrolls under the home indicator and its padding clears it.
+  const contentInset = isScrollable && !footer ? bottomInset : 0;
+
+  const dragOffset = useSharedValue(useReducedMotion() ? 0 : ENTRY_OFFSET);
+  useEffect(() => dragOffset.set(withTiming(0, { duration: MOTION_DURATION_MS })), [dragOffset]);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
@@ -109,7 +115,8 @@ function SheetPanel({
       style={[
         styles.panel,
         isTall && styles.tallPanel,
-        isWide ? styles.widePanel : { paddingBottom: insets.bottom },
+        isWide && styles.widePanel,
+        { paddingBottom: bottomInset - contentInset },
         dragStyle,
       ]}
     >
@@ -147,7 +154,10 @@ function SheetPanel({
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + contentInset }]}
+        >
           {children}
         </ScrollView>
       ) : (

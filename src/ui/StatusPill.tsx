@@ -10,11 +10,21 @@ interface StatusPillProps {
   tone: Tone;
   icon?: IconSource;
   isLarge?: boolean;
+  /** Fills the pill with the tone's strong color, for the chosen one of several pills. */
+  isSolid?: boolean;
 }
 
-export function StatusPill({ label, tone, icon, isLarge = false }: StatusPillProps): ReactElement {
+export function StatusPill({
+  label,
+  tone,
+  icon,
+  isLarge = false,
+  isSolid = false,
+}: StatusPillProps): ReactElement {
   const colors = useColors();
-  const { foreground, fill } = TONES[tone];
+  const { foreground, fill } = isSolid
+    ? ({ foreground: 'onAccent', fill: TONES[tone].foreground } as const)
+    : TONES[tone];
   return (
     <View style={[styles.pill, isLarge && styles.largePill, { backgroundColor: colors[fill] }]}>
       {icon && (

@@ -76,9 +76,8 @@ function ListDetailLayout({ state, navigation, isSplit, list, stack }: LayoutPro
   function openDetail(name: string, params?: object): void {
     const isOpen =
       detailRoute?.name === name && JSON.stringify(detailRoute.params) === JSON.stringify(params);
-    if (isOpen) return;
     // A reset removes the previous detail, which emits the `beforeRemove` event that guards edits.
-    const routes = [...state.routes.slice(0, 1), { name, params }];
+    const routes = [...state.routes.slice(0, 1), isOpen ? detailRoute : { name, params }];
     navigation.dispatch(CommonActions.reset({ ...state, routes, index: 1 }));
   }
 

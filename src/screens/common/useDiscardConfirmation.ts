@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { Dialogs } from '../../core/common/systemServices';
 import { useServices } from './AppContext';
@@ -20,6 +20,7 @@ export function askToDiscardEdits(dialogs: Dialogs): Promise<boolean> {
  */
 export function useDiscardConfirmation(hasUnsavedEdits: boolean): { closeScreen(): void } {
   const navigation = useNavigation();
+  const { key } = useRoute();
   const { dialogs } = useServices();
   const isClosingRef = useRef(false);
 
@@ -30,7 +31,8 @@ export function useDiscardConfirmation(hasUnsavedEdits: boolean): { closeScreen(
 
   function closeScreen(): void {
     isClosingRef.current = true;
-    navigation.goBack();
+    // The user can leave during a save, and `goBack` would then close another screen.
+    if (navigation.getState()?.routes.some((route) => route.key === key)) navigation.goBack();
   }
   return { closeScreen };
 }

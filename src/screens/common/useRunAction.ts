@@ -13,7 +13,7 @@ const SAVE_FAILURE: FailureText = {
 /** Resolves to `false` if `action` failed, after showing `failureText`. It never rejects. */
 type RunAction = (action: () => Promise<unknown>, failureText?: FailureText) => Promise<boolean>;
 
-/** Failures appear in a dialog, because a toast would be hidden behind an open sheet. */
+/** Failures appear in a dialog, which stays until the user has read it. */
 export function useRunAction(): RunAction {
   const { dialogs } = useServices();
   return async (action, failureText = SAVE_FAILURE) => {
