@@ -1,0 +1,205 @@
+import { DEMO_DEVICES, DEMO_SCALE_PORT } from '../../demoConfiguration';
+import { FAKE_CLASSIC_ID } from '../../fakes/devices/FakeClassicBluetooth';
+import type { FaultName } from '../../simulator/Simulator';
+import type { PreviewDriver } from '../PreviewDriver';
+import { DEMO_CONFIGURATION, type ScreenshotState } from '../ScreenshotState';
+
+const { scanner, meter, scale, uhfReader, nfc } = DEMO_DEVICES;
+const IMPORTED_READER = {
+  name: 'Goods-in scanner at the north loading dock, gate 14',
+  kind: 'ble',
+};
+const BEACONS = { name: 'Pallet tags', kind: 'beacon', beaconIdPrefix: '8B0CA750' };
+const PAIRED_READER = { name: 'Handheld', kind: 'bluetoothClassic', bleId: FAKE_CLASSIC_ID };
+
+function createScenario(...devices: Record<string, unknown>[]): ScreenshotState['scenario'] {
+  return { configuration: { measurement: DEMO_CONFIGURATION.measurement, devices } };
+}
+
+function setFault(driver: PreviewDriver, faultName: FaultName): Promise<void> {
+  return driver.evaluate(({ simulator }, name) => simulator.setFault(name, true), faultName);
+}
+
+async function openDevice(driver: PreviewDriver, name: string): Promise<void> {
+  await driver.openTab('Devices');
+  await driver.press(new RegExp(`^${name}`));
+}
+
+async function openAddDevice(driver: PreviewDriver, option?: string): Promise<void> {
+  await driver.openTab('Devices');
+  await driver.press('Add device');
+  if (option) await driver.press(new RegExp(`^${option}`));
+}
+
+/** `steps` run on the detail of `device`, the only saved one. */
+function createDetailState(
+  name: string,
+  device: Record<string, unknown> & { name: string },
+  steps?: (driver: PreviewDriver) => Promise<unknown>,
+): ScreenshotState {
+  return {
+    name: `detail-${name}`,
+    scenario: createScenario(device),
+    async arrange(driver) {
+      await openDevice(driver, device.name);
+      await steps?.(driver);
+    },
+  };
+}
+
+/** `steps` run on an app with no devices. */
+function createEmptyState(name: string, steps: ScreenshotState['arrange']): ScreenshotState {
+  return { name, scenario: {}, arrange: steps };
+}
+
+function createWriteState(
+  name: string,
+  text: string,
+  expectedText: string,
+  fault?: FaultName,
+): ScreenshotState {
+  return createDetailState(`ndef-${name}`, nfc, async (driver) => {
+    if (fault) await setFault(driver, fault);
+    await writeTag(driver, text);
+    await driver.waitForText(expectedText);
+  });
+}
+
+async function writeTag(driver: PreviewDriver, text: string): Promise<void> {
+  await driver.fill('Text to write', text);
+  await driver.press('Write NDEF');
+  await presentTag(driver);
+}
+
+async function presentTag(driver: PreviewDriver): Promise<void> {
+  await driver.waitForText('Hold a tag to the reader');
+  await driver.evaluate(({ simulator }) => simulator.presentNfcTag());
+}
+
+export const states: ScreenshotState[] = [
+  createEmptyState('empty', (driver) => driver.openTab('Devices')),
+  createEmptyState('bluetooth-denied', async (driver) => {
+    await setFault(driver, 'Bluetooth denied');
+    await driver.openTab('Devices');
+  }),
+  {
+    name: 'bluetooth-off',
+    scenario: createScenario(scanner, scale),
+    async arrange(driver) {
+      await setFault(driver, 'Bluetooth off');
+      await driver.openTab('Devices');
+    },
+  },
+  {
+    name: 'list',
+    scenario: createScenario(
+      scanner,
+      meter,
+      scale,
+      uhfReader,
+      { ...PAIRED_READER, autoConnect: false },
+      IMPORTED_READER,
+    ),
+    async arrange(driver) {
+      await driver.openTab('Devices');
+      await driver.waitForText('82%');
+      await driver.evaluate(({ simulator }) => {
+        simulator.sendBarcode('4006381333931');
+        simulator.sendDistanceMeters(0.31433);
+        simulator.sendRfidTag('E2801160600002084A1B3C4D');
+        simulator.setFault('Wi-Fi adapters unreachable', true);
+      });
+      await driver.waitForText('Error');
+      if (driver.isWide) await driver.press(/^DISTO/);
+    },
+  },
+  {
+    name: 'connecting',
+    scenario: createScenario(scanner, IMPORTED_READER),
+    async arrange(driver) {
+      await driver.openTab('Devices');
+      await driver.waitForText('82%');
+      await setFault(driver, 'Scanner lost');
+      await driver.waitForText('Connecting');
+    },
+  },
+  createEmptyState('add-results', async (driver) => {
+    await openAddDevice(driver);
+    await driver.waitForText('HMSoft');
+  }),
+  createEmptyState('add-searching', async (driver) => {
+    await setFault(driver, 'No readers nearby');
+    await openAddDevice(driver);
+  }),
+  createEmptyState('add-nothing-found', async (driver) => {
+    await setFault(driver, 'No readers nearby');
+    await openAddDevice(driver);
+    await driver.waitForText('Looking nearby');
+    await driver.evaluate(({ services }) => services.deviceServices.controls.ble.failScan());
+  }),
+  createEmptyState('add-wifi-errors', async (driver) => {
+    await openAddDevice(driver, 'Wi-Fi serial adapter');
+    await driver.fill('Port', '70000');
+    await driver.press('Add');
+  }),
+  createEmptyState('add-paired', (driver) => openAddDevice(driver, 'Paired Bluetooth reader')),
+  createEmptyState('add-beacons', (driver) => openAddDevice(driver, 'Active tags')),
+  createEmptyState('detail-keyboard', async (driver) => {
+    await openAddDevice(driver, 'Keyboard-mode scanner');
+    await driver.waitForText('Waiting for a reading');
+    await driver.page.keyboard.type('4006381333931\n', { delay: 45 });
+    await driver.waitForText('between keys');
+  }),
+  createEmptyState('detail-characteristic', async (driver) => {
+    await openAddDevice(driver, 'BT-2D Ring');
+    await driver.waitForText('Channel 2');
+  }),
+  createDetailState('test-waiting', scanner, (driver) => driver.press('Test read')),
+  createDetailState('test-result', meter, async (driver) => {
+    await driver.press('Test read');
+    await driver.evaluate(({ simulator }) => simulator.sendDistanceMeters(0.31433));
+  }),
+  createDetailState('test-failure', scale, async (driver) => {
+    await driver.press('Test read');
+    await driver.evaluate(
+      ({ services }, port) =>
+        services.deviceServices.controls.tcp.emitBytes(
+          new TextEncoder().encode('S S  40.65 lb\r\n'),
+          port,
+        ),
+      DEMO_SCALE_PORT,
+    );
+  }),
+  createDetailState('local-network-denied', scale, async (driver) => {
+    await setFault(driver, 'Local network denied');
+    await driver.waitForText('Open settings');
+  }),
+  createDetailState('inventory', { ...uhfReader, protocol: 'r200' }, (driver) =>
+    driver.press('Start inventory'),
+  ),
+  createDetailState('beacons', BEACONS),
+  createDetailState('needs-pairing', IMPORTED_READER),
+  createDetailState('choose-reader', IMPORTED_READER, (driver) => driver.press('Choose reader')),
+  createDetailState('parser', PAIRED_READER, (driver) => driver.press(/^Parser/)),
+  createDetailState('advanced', scanner, async (driver) => {
+    await driver.press('Advanced');
+    await driver.waitForText('Forget device');
+  }),
+  createDetailState('ndef-waiting', nfc, (driver) => driver.press('Read NDEF')),
+  createDetailState('ndef-read', nfc, async (driver) => {
+    await writeTag(driver, 'BIN-42');
+    await driver.press('Read NDEF');
+    await presentTag(driver);
+  }),
+  createWriteState('written', 'BIN-42', 'Tag written'),
+  createWriteState('read-only', 'BIN-42', 'Tag is read-only', 'Tag locked'),
+  createWriteState('removed', 'BIN-42', 'Write failed', 'Tag removed while writing'),
+  createWriteState('too-long', 'BIN-42 '.repeat(30), 'Too long'),
+  {
+    name: 'detail-forget',
+    async arrange(driver) {
+      await openDevice(driver, scale.name);
+      await driver.press('Forget device');
+    },
+  },
+];

@@ -1,0 +1,15 @@
+import { useBrowser } from '../../support/browser';
+
+const { openScanPage } = useBrowser();
+
+test('acceptance check 9, distance rounding: 3.2004 m is posted as 126 in', async () => {
+  const { sendLines, expectValue } = await openScanPage({
+    rules: [{ selector: '#sku' }],
+    device: { parser: 'distance' },
+    measurement: { unit: 'in', step: '1/8' },
+  });
+
+  sendLines('{ "distance_m": 3.2004 }');
+
+  await expectValue('#sku', '126');
+});
