@@ -104,6 +104,24 @@ describe('on another tab', () => {
     expect(screen.getByText('Scan failed')).toBeOnTheScreen();
   });
 
+  test('ends a burst of failures with their total', async () => {
+    const { reportScan, advanceByMs } = await openApp({ tab: 'Rules' });
+
+    for (const value of ['A1', 'A2', 'A3']) await reportScan(value, REJECTED);
+    await advanceByMs(1000);
+
+    expect(screen.getByText('3 scans failed')).toBeOnTheScreen();
+  });
+
+  test('dismisses the notice on a tap', async () => {
+    const { user, reportScan } = await openApp({ tab: 'Rules' });
+    await reportScan('A1', REJECTED);
+
+    await user.press(screen.getByRole('button', { name: /^Dismiss: Scan failed/ }));
+
+    expect(screen.queryByText('Scan failed')).toBeNull();
+  });
+
   test('repeats the notice over an open sheet', async () => {
     const { user, reportScan } = await openApp({ tab: 'Devices' });
     await user.press(screen.getAllByRole('button', { name: 'Add device' })[0]);

@@ -7,6 +7,7 @@ import { PALETTES, RADIUS, SPACING, TONES, type Tone } from '../../ui/tokens';
 const MAX_TOAST_WIDTH = 480;
 /** Keeps a toast from covering the page at the largest text sizes. */
 export const MAX_TOAST_FONT_SCALE = 1.6;
+export const TOAST_SHADOW = '0 4px 16px #00000052';
 
 interface ToastCardProps {
   icon: IconSource;
@@ -40,7 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
     backgroundColor: colors.toast,
-    boxShadow: '0 6px 20px #00000047',
+    boxShadow: TOAST_SHADOW,
   },
   badge: {
     width: 40,

@@ -1,7 +1,10 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { StatusPill } from '../../ui/StatusPill';
+import { RADIUS } from '../../ui/tokens';
 import { useServices } from '../common/AppContext';
+import { TOAST_SHADOW } from './ToastCard';
 
 /** Every scan waits briefly for its page, and that must not make the indicator flicker. */
 const APPEARANCE_DELAY_MS = 300;
@@ -14,5 +17,13 @@ export function WaitingIndicator({ waitingCount }: { waitingCount: number }): Re
 
   if (!isVisible) return null;
   const label = waitingCount === 1 ? '1 scan waiting' : `${waitingCount} scans waiting`;
-  return <StatusPill isLarge tone="accent" icon={Hourglass} label={label} />;
+  return (
+    <View style={styles.shadow}>
+      <StatusPill isLarge tone="accent" icon={Hourglass} label={label} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  shadow: { borderRadius: RADIUS.full, boxShadow: TOAST_SHADOW },
+});

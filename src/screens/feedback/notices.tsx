@@ -6,10 +6,17 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import { SheetOverlayContext } from '../../ui/SheetOverlayContext';
 import { MOTION_DURATION_MS, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
 import { useRuntime } from '../common/AppContext';
 import { NoticeToast, type Notice } from './NoticeToast';
 
 const NOTICE_DURATION_MS = 5000;
+// The library restarts its animation whenever it receives a new configuration object.
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+const ENTER_ANIMATION = {
+  enter: { type: 'timing', duration: MOTION_DURATION_MS },
+  exit: NO_ANIMATION,
+} as const;
 const PLACEMENT = { width: '100%', alignItems: 'center', paddingHorizontal: SPACING.md } as const;
 
 export const LOG_FAILURE_NOTICE = {
@@ -21,7 +28,11 @@ export const LOG_FAILURE_NOTICE = {
 /** Shows a toast at the top of any screen and announces it to a screen reader. */
 export function showNotice(notice: Notice): void {
   Toast.show({ type: 'notice', props: notice });
-  AccessibilityInfo.announceForAccessibility([notice.title, notice.message].join('. '));
+  AccessibilityInfo.announceForAccessibility(formatNotice(notice));
+}
+
+function formatNotice({ title, message }: Notice): string {
+  return message ? `${title}. ${message}` : title;
 }
 
 /** Displays the notices of `showNotice` over `children`, and one when the scan log starts to fail. */
@@ -48,7 +59,7 @@ export function NoticeHost({ children }: { children: ReactNode }): ReactElement 
         config={{ notice: renderNotice }}
         topOffset={topOffset}
         visibilityTime={NOTICE_DURATION_MS}
-        animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : MOTION_DURATION_MS }}
+        animationConfig={isMotionReduced ? NO_ANIMATION : ENTER_ANIMATION}
         onShow={({ props }) => setVisibleNotice(props)}
         onHide={() => setVisibleNotice(null)}
       />
@@ -56,16 +67,22 @@ export function NoticeHost({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
-function renderNotice({ props, isVisible }: ToastConfigParams<Notice>): ReactElement {
-  // The library keeps the last toast mounted outside the screen.
+function renderNotice({ props, isVisible, hide }: ToastConfigParams<Notice>): ReactElement {
+  // The library keeps the last toast mounted outside the screen, where a screen reader finds it.
   return (
-    <View aria-hidden={!isVisible} style={styles.toast}>
+    <Touchable
+      role="button"
+      aria-label={`Dismiss: ${formatNotice(props)}`}
+      aria-hidden={!isVisible}
+      onPress={() => hide()}
+      style={styles.toast}
+    >
       <NoticeToast notice={props} />
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { ...PLACEMENT, pointerEvents: 'box-none' },
+  toast: PLACEMENT,
   sheetOverlay: { ...PLACEMENT, position: 'absolute', pointerEvents: 'none' },
 });

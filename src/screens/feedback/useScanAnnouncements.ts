@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import type { CancelTimer } from '../../core/common/Clock';
 import { describeFailureCount, describeNotice } from '../../core/feedback/describeNotice';
 import type { ScanNotice } from '../../core/feedback/ScanFeedback';
 import { formatScanValue } from '../../core/scan-log/formatScanValue';
+import { showControlCharacters } from '../../ui/showControlCharacters';
 import { useRuntime, useServices } from '../common/AppContext';
 import { showNotice } from './notices';
 
-/** Speech is slower than a burst, so a notice that follows this soon on its like is skipped. */
+/** Speech is slower than a burst, so only the last repeat of a signal in this interval is spoken. */
 const MIN_ANNOUNCEMENT_INTERVAL_MS = 500;
 const MAX_VALUE_LENGTH = 32;
 
@@ -22,19 +24,29 @@ export function useScanAnnouncements(): void {
 
   useEffect(() => {
     let lastAnnouncementTimeMs = -Infinity;
-    return feedback.store.subscribe(({ notice }, { notice: previousNotice }) => {
+    let cancelTimer: CancelTimer | undefined;
+    const unsubscribe = feedback.store.subscribe(({ notice }, { notice: previousNotice }) => {
       if (!notice) return;
-      const timeMs = clock.getMonotonicTimeMs();
-      const isTooSoon = timeMs - lastAnnouncementTimeMs < MIN_ANNOUNCEMENT_INTERVAL_MS;
-      if (isTooSoon && notice.signal === previousNotice?.signal) return;
-      lastAnnouncementTimeMs = timeMs;
-      announceNotice(notice, navigation.isFocused());
+      const announce = (): void => {
+        lastAnnouncementTimeMs = clock.getMonotonicTimeMs();
+        announceNotice(notice, navigation.isFocused());
+      };
+      const delayMs =
+        lastAnnouncementTimeMs + MIN_ANNOUNCEMENT_INTERVAL_MS - clock.getMonotonicTimeMs();
+      cancelTimer?.();
+      if (delayMs <= 0 || notice.signal !== previousNotice?.signal) announce();
+      else cancelTimer = clock.startTimer(delayMs, announce);
     });
+    return () => {
+      unsubscribe();
+      cancelTimer?.();
+    };
   }, [clock, feedback, navigation]);
 }
 
 function announceNotice(notice: ScanNotice, isOverlayVisible: boolean): void {
-  const message = `${describeNotice(notice)}\n${shortenValue(formatScanValue(notice.result))}`;
+  const value = shortenValue(showControlCharacters(formatScanValue(notice.result)));
+  const message = `${describeNotice(notice)}\n${value}`;
   if (notice.signal !== 'failed') {
     AccessibilityInfo.announceForAccessibility(message);
   } else if (isOverlayVisible) {

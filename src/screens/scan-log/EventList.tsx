@@ -54,7 +54,8 @@ function createListItems(events: readonly ScanEvent[], nowMs: number): ListItem[
     { type: 'day', key: `day-${dayIndex}`, title: formatDay(day.startTimeMs, nowMs) },
     ...day.events.map((event, index): ListItem => ({
       type: 'event',
-      key: event.id,
+      // A duplicate that moves to the top gets a new key, or the list would scroll along with it.
+      key: `${event.id}-${event.sequenceNumber}`,
       event,
       isFirst: index === 0,
       isLast: index === day.events.length - 1,

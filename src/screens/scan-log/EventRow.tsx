@@ -39,31 +39,34 @@ export const EventRow = memo(function EventRow({
   return (
     <Touchable
       role="button"
-      aria-label={[status, value, summary, time].join(', ')}
+      aria-label={[status, value, summary, event.errorText, time].filter(Boolean).join(', ')}
       onPress={() => onPress(event)}
       style={[rowStyles.row, styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
       pressedStyle={rowStyles.pressed}
     >
       <IconTile isRound icon={icon} tone={tone} size="small" />
-      <View style={[styles.columns, hasLargeText && styles.stackedColumns]}>
-        <View style={!hasLargeText && styles.mainColumn}>
-          <MonoValue value={value} />
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={hasLargeText || event.errorText ? 3 : 1}
-          >
-            {summary}
-          </Text>
+      <View style={styles.fill}>
+        <View style={[styles.columns, hasLargeText && styles.stackedColumns]}>
+          <View style={!hasLargeText && styles.fill}>
+            <MonoValue value={value} />
+            <Text variant="caption" color="textMuted" numberOfLines={hasLargeText ? 3 : 1}>
+              {summary}
+            </Text>
+          </View>
+          <View style={!hasLargeText && styles.statusColumn}>
+            <Text variant="label" color={TONES[tone].foreground}>
+              {status}
+            </Text>
+            <Text variant="caption" color="textMuted" style={styles.time}>
+              {time}
+            </Text>
+          </View>
         </View>
-        <View style={!hasLargeText && styles.statusColumn}>
-          <Text variant="label" color={TONES[tone].foreground}>
-            {status}
+        {event.errorText !== null && (
+          <Text variant="caption" color="danger" numberOfLines={3}>
+            {event.errorText}
           </Text>
-          <Text variant="caption" color="textMuted" style={styles.time}>
-            {time}
-          </Text>
-        </View>
+        )}
       </View>
     </Touchable>
   );
@@ -82,9 +85,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.card,
   },
   lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  columns: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
-  stackedColumns: { flexDirection: 'column' },
-  mainColumn: { flex: 1 },
-  statusColumn: { alignItems: 'flex-end', justifyContent: 'space-between', paddingTop: 2 },
+  columns: { flexDirection: 'row', gap: SPACING.md },
+  stackedColumns: { flexDirection: 'column', gap: 0 },
+  fill: { flex: 1 },
+  statusColumn: { alignItems: 'flex-end', gap: 2, paddingTop: 2 },
   time: { fontVariant: ['tabular-nums'] },
 }));

@@ -51,8 +51,8 @@ test('lists the status, value, device and rule or reason of each scan, newest fi
 
   expect(listRows()).toEqual([
     'Duplicate, E280, Ring scanner · repeated 12 times',
-    'No target, BIN-42, Ring scanner · No target field',
-    'Error, ABC, Ring scanner · Value rejected by rule',
+    'No target, BIN-42, Ring scanner, No target field',
+    'Error, ABC, Ring scanner, Value rejected by rule',
     'Posted, 18.45 kg, Dock scale · Weight',
   ]);
 });

@@ -24,10 +24,9 @@ import { useLiveEvents } from './useLiveEvents';
 
 const LOG_OFF_CONTENT = {
   icon: CirclePause,
-  tone: 'neutral',
   title: 'The scan log is off',
   message: 'Scans still reach the page, but none are recorded.',
-} as const;
+};
 
 export function ScanLogScreen(): ReactElement {
   const { scanLog, configuration } = useRuntime();
@@ -56,12 +55,12 @@ export function ScanLogScreen(): ReactElement {
       )}
       {hasEvents && !isLogEnabled && (
         <View style={styles.banner}>
-          <Banner {...LOG_OFF_CONTENT} action={enableAction} />
+          <Banner {...LOG_OFF_CONTENT} tone="accent" action={enableAction} />
         </View>
       )}
       {hasEvents && <SearchableEventList events={events} />}
       {!hasEvents && !isLogEnabled && (
-        <EmptyState {...LOG_OFF_CONTENT}>
+        <EmptyState {...LOG_OFF_CONTENT} tone="neutral">
           <Button {...enableAction} />
         </EmptyState>
       )}

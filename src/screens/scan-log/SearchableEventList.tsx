@@ -78,7 +78,11 @@ export function SearchableEventList({ events }: { events: readonly ScanEvent[] }
           </EmptyState>
         </ScrollView>
       )}
-      <Sheet title="Scan" isVisible={isDetailVisible} onClose={() => setIsDetailVisible(false)}>
+      <Sheet
+        title="Scan details"
+        isVisible={isDetailVisible}
+        onClose={() => setIsDetailVisible(false)}
+      >
         {selectedEvent && <EventDetail event={selectedEvent} />}
       </Sheet>
     </>

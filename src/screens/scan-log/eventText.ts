@@ -33,8 +33,7 @@ export function describeRule({ ruleName, status }: ScanEvent): string | null {
 
 /** Returns the second line of a row. */
 export function summarizeEvent(event: ScanEvent): string {
-  const { errorText, deviceName, repeatCount } = event;
-  if (errorText) return `${deviceName} · ${errorText}`;
+  const { deviceName, repeatCount } = event;
   const detail = repeatCount > 1 ? `repeated ${repeatCount} times` : describeRule(event);
   return detail ? `${deviceName} · ${detail}` : deviceName;
 }
