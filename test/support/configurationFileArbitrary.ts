@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deviceSchema } from '../../src/core/configuration/schemas/deviceSchema';
 import { profileSchema } from '../../src/core/configuration/schemas/profileSchema';
 import { ruleSchema } from '../../src/core/configuration/schemas/ruleSchema';

@@ -35,7 +35,7 @@ export const states: ScreenshotState[] = [
       await driver.scanBarcode('4006381333931');
       await driver.openTab('Settings');
       await driver.waitForText('1 event');
-      await driver.press('Log scans', 'switch');
+      await driver.press('Keep a log', 'switch');
     },
   },
   {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { configurationFileArbitrary } from '../../../test/support/configurationFileArbitrary';
 import { createTestConfiguration } from '../../../test/support/createTestConfiguration';
 import { FakeClock } from '../../../test/support/FakeClock';

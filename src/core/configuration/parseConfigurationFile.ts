@@ -9,6 +9,7 @@ import {
   SCHEMA_VERSION,
 } from './fileFormat';
 import { findConflicts } from './findConflicts';
+import { keepPairings } from './keepPairings';
 import { formatRecordLabel } from './problemText';
 import { deviceSchema } from './schemas/deviceSchema';
 import { measurementSchema } from './schemas/measurementSchema';
@@ -143,7 +144,7 @@ function parseJsonObject(text: string): JsonObject {
     return JSON.parse(jsonText);
   } catch (error) {
     const detail = (error as SyntaxError).message.replace(/\s+/g, ' ');
-    throw new ConfigurationError([`${INVALID_JSON_TEXT} (${detail})`]);
+    throw new ConfigurationError([INVALID_JSON_TEXT, detail]);
   }
 }
 
@@ -151,13 +152,4 @@ function omitFields(input: JsonObject, fieldNames: readonly string[]): JsonObjec
   const remainingFields = { ...input };
   for (const fieldName of fieldNames) delete remainingFields[fieldName];
   return remainingFields;
-}
-
-function keepPairings(imported: Configuration, current: Configuration): Configuration {
-  const bleIdsByDeviceId = new Map(current.devices.map((device) => [device.id, device.bleId]));
-  const devices = imported.devices.map((device) => ({
-    ...device,
-    bleId: bleIdsByDeviceId.get(device.id) ?? null,
-  }));
-  return { ...imported, devices };
 }

@@ -73,7 +73,7 @@ export function DuplicateFilterScreen(): ReactElement {
               control={form.control}
               name="dedupSeconds"
               label="Time in seconds"
-              hint={`From ${DEDUP_RANGE_SECONDS.min} to ${DEDUP_RANGE_SECONDS.max}, counted from the last time the value was sent.`}
+              hint={`From ${DEDUP_RANGE_SECONDS.min} to ${DEDUP_RANGE_SECONDS.max}, since the value was last sent.`}
               inputMode="numeric"
               returnKeyType="done"
               selectTextOnFocus

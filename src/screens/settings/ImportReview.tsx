@@ -35,8 +35,8 @@ export function ImportReview({ fileName, imported }: ImportReviewProps): ReactEl
           message={hasPin ? 'Your current PIN exits it.' : 'You’ll be asked to set a PIN first.'}
         />
       )}
-      <ConfigurationSummary title={`In ${fileName}`} configuration={imported} />
       <UnpairedReadersBanner devices={imported.devices} />
+      <ConfigurationSummary title={`In ${fileName}`} configuration={imported} />
     </>
   );
 }

@@ -6,7 +6,6 @@ import {
   measurementSchema,
   type MeasurementSettings,
 } from '../../core/configuration/schemas/measurementSchema';
-import { Field } from '../../ui/Field';
 import { FilterChips } from '../../ui/FilterChips';
 import { FormTextField } from '../../ui/FormTextField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -61,14 +60,14 @@ export function MeasurementScreen(): ReactElement {
       {(submitForm) => (
         <>
           <MeasurementExample settings={measurementSchema.safeParse({ unit, step }).data} />
-          <Field label="Unit">
-            <SegmentedControl
-              label="Unit"
-              options={UNIT_OPTIONS}
-              value={unit}
-              onChange={chooseUnit}
-            />
-          </Field>
+
+          <SegmentedControl
+            label="Unit"
+            options={UNIT_OPTIONS}
+            value={unit}
+            onChange={chooseUnit}
+          />
+
           <View>
             <FormTextField
               control={form.control}

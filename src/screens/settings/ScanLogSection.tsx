@@ -44,8 +44,8 @@ export function ScanLogSection(): ReactElement {
       />
       <SwitchRow
         icon={History}
-        title="Log scans"
-        subtitle="Kept only on this device"
+        title="Keep a log"
+        subtitle="Stored on this device"
         value={isLogEnabled}
         onChange={setLogEnabled}
       />

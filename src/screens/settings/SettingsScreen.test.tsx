@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { createScanResult } from '../../../test/support/createScanResult';
+import { createTestScanResult } from '../../../test/support/createTestScanResult';
 import { renderApp } from '../../../test/support/renderApp';
 
 const renderSettings = (options = {}) => renderApp({ tab: 'Settings', ...options });
 const getProfile = ({ runtime }) => runtime.configuration.store.getState().profile;
-const logOneScan = (runtime) => runtime.scanLog.recordResult(createScanResult('A1'));
+const logOneScan = (runtime) => runtime.scanLog.recordResult(createTestScanResult('A1'));
 
 test('shows the current value of each setting', async () => {
   await renderSettings({
@@ -54,7 +54,7 @@ test('shows the list beside the open page on a tablet', async () => {
 test.each([
   ['Play sound on scan', { soundOn: false }],
   ['Autoplay media', { autoplayMedia: true }],
-  ['Log scans', { logEnabled: false }],
+  ['Keep a log', { logEnabled: false }],
 ])('saves the switch %s at once', async (name, expectedFields) => {
   const app = await renderSettings();
 
@@ -80,7 +80,7 @@ describe('switching the log off', () => {
   ])('and answering %s leaves %i events', async (answer, expectedCount) => {
     const { user, runtime, answerDialog } = await renderSettings({ prepareRuntime: logOneScan });
 
-    await user.press(screen.getByRole('switch', { name: 'Log scans' }));
+    await user.press(screen.getByRole('switch', { name: 'Keep a log' }));
     await answerDialog(answer);
 
     expect(await runtime.scanLog.listStoredEvents()).toHaveLength(expectedCount);
@@ -89,7 +89,7 @@ describe('switching the log off', () => {
   test('asks nothing if the log is empty', async () => {
     const { user, services } = await renderSettings();
 
-    await user.press(screen.getByRole('switch', { name: 'Log scans' }));
+    await user.press(screen.getByRole('switch', { name: 'Keep a log' }));
 
     expect(services.dialogs.currentDialog).toBeNull();
   });

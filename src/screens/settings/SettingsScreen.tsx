@@ -84,7 +84,7 @@ export function SettingsScreen(): ReactElement {
         <SwitchRow
           icon={CirclePlay}
           title="Autoplay media"
-          subtitle="Audio and video start without a tap"
+          subtitle="Audio and video"
           value={profile.autoplayMedia}
           onChange={(autoplayMedia) => saveProfile({ autoplayMedia })}
         />

@@ -1,8 +1,8 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type { ComponentProps, ReactElement } from 'react';
-import { listUnpairedDevices } from '../../core/configuration/listUnpairedDevices';
 import type { Device } from '../../core/configuration/schemas/deviceSchema';
 import { Banner } from '../../ui/Banner';
+import { isBluetoothReader } from '../devices/detail/deviceTraits';
 import { formatCount, formatNames } from './settingDescriptions';
 
 interface UnpairedReadersBannerProps extends Pick<ComponentProps<typeof Banner>, 'action'> {
@@ -14,7 +14,9 @@ export function UnpairedReadersBanner({
   devices,
   action,
 }: UnpairedReadersBannerProps): ReactElement | null {
-  const unpairedDevices = listUnpairedDevices(devices);
+  const unpairedDevices = devices.filter(
+    (device) => isBluetoothReader(device) && device.bleId === null,
+  );
   if (unpairedDevices.length === 0) return null;
   return (
     <Banner

@@ -1,10 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/support/renderApp';
 
 const RULE = { name: 'SKU', urlPattern: '*/receiving*', selector: '#sku' };
 const FILE = {
   profile: { startUrl: 'https://wms.example.test/receiving' },
-  devices: [{ name: 'Ring scanner', kind: 'ble' }],
+  devices: [
+    { name: 'Ring scanner', kind: 'ble' },
+    { name: 'Wedge', kind: 'keyboard' },
+  ],
   rules: [RULE, { ...RULE, name: 'Bin' }],
 };
 const KIOSK_FILE = { ...FILE, profile: { ...FILE.profile, kioskEnabled: true } };
@@ -70,6 +73,16 @@ test('confirming the summary replaces the configuration', async () => {
 
   expect(screen.getByText('Configuration imported')).toBeOnTheScreen();
   expect(listRuleNames(app)).toEqual(['SKU', 'Bin']);
+});
+
+test('a reader that was paired while the summary was open stays paired', async () => {
+  const reader = { id: 'reader', name: 'Reader', kind: 'ble', autoConnect: false };
+  const { press, runtime, getState } = await chooseFile({ devices: [reader] });
+  await act(() => runtime.configuration.saveDevice({ ...reader, bleId: 'AA:BB' }));
+
+  await press('Replace configuration');
+
+  expect(getState().devices[0].bleId).toBe('AA:BB');
 });
 
 test('an invalid file shows the record and field', async () => {

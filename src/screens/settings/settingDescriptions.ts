@@ -19,7 +19,7 @@ export function formatNames(records: readonly { name: string }[]): string | unde
   if (records.length === 0) return undefined;
   const names = records.slice(0, MAX_LISTED_NAME_COUNT).map((record) => record.name);
   const omittedCount = records.length - names.length;
-  return [...names, ...(omittedCount > 0 ? [`${omittedCount} more`] : [])].join(' · ');
+  return [...names, ...(omittedCount > 0 ? [`${omittedCount}\u00A0more`] : [])].join(' · ');
 }
 
 export function describeStartPage({ startUrl }: Profile): string {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Configuration } from '../../core/configuration/Configuration';
 import { ConfigurationError } from '../../core/configuration/ConfigurationError';
+import { keepPairings } from '../../core/configuration/keepPairings';
 import { readConfigurationFile } from '../../core/configuration/parseConfigurationFile';
 import { useRuntime, useServices } from '../common/AppContext';
 import { useRunAction } from '../common/useRunAction';
@@ -54,7 +55,9 @@ export function useConfigurationImport(
     const kioskEnabled =
       isKioskRequested && (kiosk.store.getState().hasPin || (await requestPinSetup()));
     const profile = { ...imported.profile, kioskEnabled };
-    if (await runAction(() => configuration.replaceConfiguration({ ...imported, profile }))) {
+    // A reader can have been paired in the Devices tab while the summary was open.
+    const next = keepPairings({ ...imported, profile }, configuration.store.getState());
+    if (await runAction(() => configuration.replaceConfiguration(next))) {
       setStep({ name: 'finished', imported, isKioskSkipped: isKioskRequested && !kioskEnabled });
       // A kiosk that was exited with the PIN for this import locks again.
       if (kioskEnabled) kiosk.resumeKiosk();
