@@ -78,8 +78,9 @@ function connectWindow(view: FrameWindow, delegate: PageViewDelegate): void {
   navigation.addEventListener('currententrychange', reportUrl);
   navigation.addEventListener('navigate', (event) => {
     if (!delegate.handleNavigationRequest({ url: event.destination.url })) event.preventDefault();
+    else if (!event.destination.sameDocument && !event.downloadRequest)
+      delegate.handleLoadProgress(0.5);
   });
-  view.addEventListener('pagehide', () => delegate.handleLoadProgress(0.5));
   Object.assign(view, { ReactNativeWebView: { postMessage } });
   view.eval(PAGE_SCRIPT);
   reportUrl();

@@ -4,7 +4,9 @@ const OMITTED_TAGS = /^(script|noscript|template|base|meta|object|embed|source)$
 const VOID_TAGS = /^(area|br|col|hr|img|input|link|track|wbr)$/;
 /** Event handlers, and the attributes that `getCurrentAttributes` supplies or supersedes. */
 const OMITTED_ATTRIBUTES = /^(on.*|checked|selected|srcset|srcdoc|loading|autoplay)$/;
-const SCRIPT_URL = /^\s*javascript:/i;
+const SCRIPT_URL = /^ *javascript:/i;
+/** The URL parser ignores these characters. */
+const URL_WHITESPACE = /[\t\n\r]/g;
 
 /** Serializes `source` as it looks now, as static HTML that needs neither its URL nor scripts. */
 export function createSnapshot(source: Document): string {
@@ -61,7 +63,8 @@ function serializeAttributes(element: Element): string {
     if (name in currentAttributes || OMITTED_ATTRIBUTES.test(name)) continue;
     // Custom elements can mirror their password field's value in an attribute.
     if (name === 'value' && element.getAttribute('type') === 'password') continue;
-    if (!SCRIPT_URL.test(value)) html += ` ${name}="${escapeHtml(value)}"`;
+    if (!SCRIPT_URL.test(value.replace(URL_WHITESPACE, '')))
+      html += ` ${name}="${escapeHtml(value)}"`;
   }
   for (const [name, value] of Object.entries(currentAttributes)) {
     if (value !== null) html += ` ${name}="${escapeHtml(value)}"`;
@@ -81,8 +84,14 @@ function getCurrentAttributes(element: Element): Record<string, string | null> {
     case 'option':
       return { selected: (element as HTMLOptionElement).selected ? '' : null };
     case 'img':
-    case 'canvas':
-      return { src: readImageUrl(element as HTMLImageElement | HTMLCanvasElement) };
+    case 'canvas': {
+      // An embedded image loses its pixel density, and a canvas its style rules, so the displayed
+      // size is stated. An image that only print styles show has none.
+      const image = element as HTMLImageElement | HTMLCanvasElement;
+      const { width, height } = getComputedStyle(image);
+      const size = image.clientWidth > 0 ? `width:${width};height:${height};` : '';
+      return { src: readImageUrl(image), style: size + image.style.cssText };
+    }
     case 'iframe':
     case 'frame': {
       const { contentDocument } = element as HTMLIFrameElement;

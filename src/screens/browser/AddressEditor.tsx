@@ -77,7 +77,7 @@ export function AddressEditor({ url }: { url: string | null }): ReactElement {
             inputMode="url"
             enterKeyHint="go"
             clearButtonMode="while-editing"
-            submitBehavior="submit"
+            blurOnSubmit={false}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             onChangeText={handleChangeText}
             onSubmitEditing={handleSubmit}

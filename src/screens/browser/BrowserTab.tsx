@@ -22,6 +22,7 @@ export function BrowserTab(): ReactElement {
   const isLocked = useStore(kiosk.store, (state) => state.isLocked);
   const isPicking = useStore(inspector.store, (state) => state.picking !== null);
   const isBlank = useStore(browser.store, (state) => state.source === null);
+  const hasFailed = useStore(browser.store, (state) => state.failure !== null);
   useHardwareBack();
   useEffect(
     () => browser.subscribeToNotices((notice) => showNotice({ tone: 'danger', ...notice })),
@@ -44,7 +45,7 @@ export function BrowserTab(): ReactElement {
       style={styles.screen}
     >
       {isPicking && <PickerHeader />}
-      <View style={[styles.screen, safeArea]}>
+      <View style={[styles.screen, safeArea, isLocked && hasFailed && styles.failedKiosk]}>
         {!isPicking && !isLocked && <BrowserToolbar />}
         <KioskExit>
           {isLocked && <LostReaderBar />}
@@ -59,4 +60,5 @@ export function BrowserTab(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
+  failedKiosk: { backgroundColor: colors.background },
 }));

@@ -34,7 +34,7 @@ export function KeyboardScanInput({ onScan }: KeyboardScanInputProps): ReactElem
       showSoftInputOnFocus={false}
       caretHidden
       contextMenuHidden
-      submitBehavior="submit"
+      blurOnSubmit={false}
       onChangeText={recordChange}
       onSubmitEditing={handleTerminator}
       onBlur={handleTerminator}

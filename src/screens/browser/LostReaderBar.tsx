@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, useColors } from '../../ui/theme';
-import { MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/tokens';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useRuntime } from '../common/AppContext';
 import { useReaders } from './useReaders';
@@ -54,8 +54,7 @@ export function LostReaderBar(): ReactElement | null {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The side padding keeps the pill out of the corner that takes the five taps.
-  bar: { alignItems: 'center', paddingVertical: 6, paddingHorizontal: MIN_TARGET_SIZE },
+  bar: { alignItems: 'center', paddingVertical: 6, paddingHorizontal: SPACING.lg },
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -79,7 +79,7 @@ function describeFailure({ reason, url, detail }: PageFailure): ComponentProps<t
         icon: WifiOff,
         tone: 'neutral',
         title: 'This page didn’t load',
-        message: `${describeAddress(url).host} can’t be reached. Check the network connection.`,
+        message: `${describeAddress(url).host} can’t be reached.\nCheck the network, then retry.`,
         detail,
       };
     case 'rendererCrashed':
@@ -87,7 +87,7 @@ function describeFailure({ reason, url, detail }: PageFailure): ComponentProps<t
         icon: TriangleAlert,
         tone: 'warning',
         title: 'This page stopped working',
-        message: 'When it’s back, check that your last entry was saved.',
+        message: 'Check your last entry when it’s back.',
       };
     case 'notAllowed':
       return {
