@@ -4,7 +4,7 @@ import { PREVIEW_URL } from '../startPreviewServer';
 import { DEMO_ORIGIN } from './ScreenshotState';
 
 const LOAD_TIMEOUT_MS = 300_000;
-const ACTION_TIMEOUT_MS = 15_000;
+const ACTION_TIMEOUT_MS = 30_000;
 const DEMO_PAGE_PATTERN = /^\/(receiving|shipping|access)$/;
 
 export const SCREEN_SIZES = {
