@@ -109,7 +109,8 @@ export const states: ScreenshotState[] = [
         simulator.sendRfidTag('E2801160600002084A1B3C4D');
         simulator.setFault('Wi-Fi adapters unreachable', true);
       });
-      await driver.waitForText('Error');
+      const failureNotice = await driver.waitForText('scans failed');
+      await failureNotice.waitFor({ state: 'hidden' });
       if (driver.isWide) await driver.press(/^DISTO/);
     },
   },

@@ -1,5 +1,5 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createTestDecoder, decodeLine, ERROR } from '../../../test/support/createTestDecoder';
 import { listReaderVectors } from '../../../test/support/listReaderVectors';
 import { ERROR_REMINDER_INTERVAL_MS, MAX_REPEATED_ERROR_COUNT } from './ErrorThrottle';

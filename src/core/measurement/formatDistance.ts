@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 import type { MeasurementSettings } from '../configuration/schemas/measurementSchema';
 import { parseStep } from './parseStep';
 

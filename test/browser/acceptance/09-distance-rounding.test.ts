@@ -2,7 +2,7 @@ import { useBrowser } from '../../support/browser';
 
 const { openScanPage } = useBrowser();
 
-test('acceptance check 9, distance rounding: 3.2004 m is posted as 126 in', async () => {
+test('acceptance check 9: distance rounding posts 3.2004 m as 126 in', async () => {
   const { sendLines, expectValue } = await openScanPage({
     rules: [{ selector: '#sku' }],
     device: { parser: 'distance' },

@@ -1,5 +1,5 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listReaderVectors } from '../../../../test/support/listReaderVectors';
 import { formatHex } from '../bytes';
 import { decodeNdefMessage, encodeNdefMessage } from './ndefMessage';

@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 import { z } from 'zod';
 import { formatDistance, METERS_PER_UNIT } from '../../measurement/formatDistance';
 import { defineParser } from './Parser';

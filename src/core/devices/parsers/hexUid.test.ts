@@ -11,6 +11,7 @@ test.each([
   ['0x04a1b2', '04A1B2'],
   ['0x00 0x0A', '000A'],
   ['04-a1', '04A1'],
+  ['4 A1 B 0x2', '04A10B02'],
   ['04A1B', ERROR],
   ['NO TAG', ERROR],
   ['0x', ERROR],

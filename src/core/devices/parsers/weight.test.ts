@@ -64,6 +64,12 @@ describe('the print key', () => {
   });
 });
 
+test('a scale in keyboard mode gives an outcome for every line at once', () => {
+  const { decoder, listOutcomes } = createTestDecoder({ kind: 'keyboard', parser: 'weight' });
+  [formatStable('0.000'), formatUnstable('1.400')].forEach((line) => decoder.pushText(line));
+  expect(listOutcomes()).toEqual(['0.000', ERROR]);
+});
+
 test('a polled scale posts a load once although its answers are over a second apart', () => {
   const lines = ['0.000', '0.000', '1.500', '1.500', '0.000', '2.000'].map((weight) =>
     formatStable(weight),

@@ -5,6 +5,7 @@ import type { CreateParser, Parser, ParserContext } from './Parser';
 
 /** A line that follows a longer pause comes from the print key, not from a stream. */
 const MAX_STREAM_INTERVAL_MS = 1000;
+const UNSTABLE_WEIGHT_ERROR = 'Weight was not stable. Let it settle and send it again.';
 
 export const createWeightParser: CreateParser = (context) => new WeightParser(context);
 
@@ -28,7 +29,9 @@ class WeightParser implements Parser {
 
     // The answers of a polled scale are about a second apart, so a pause says nothing about them.
     const isPolled = Boolean(device.pollCommand);
-    const isPrintKey = followsPause && !isPolled;
+    // A scale in keyboard mode cannot stream.
+    const isKeyboard = device.kind === 'keyboard';
+    const isPrintKey = isKeyboard || (followsPause && !isPolled);
     if (isPrintKey) this.reportedErrorTexts.clear();
 
     const line = parseScaleLine(text);
@@ -40,7 +43,9 @@ class WeightParser implements Parser {
       this.reportedErrorTexts.clear();
     }
     if (!line.isStable) {
-      if (isPrintKey || (isFirstLine && !isPolled)) this.reportUnstableUnlessStreaming(rawValue);
+      const error: ErrorReading = { kind: 'error', rawValue, errorText: UNSTABLE_WEIGHT_ERROR };
+      if (isKeyboard) this.reportErrorOnce(error);
+      else if (isPrintKey || (isFirstLine && !isPolled)) this.reportUnlessStreaming(error);
     } else if (isPrintKey || !isZero) {
       this.handleStableWeight(line, rawValue, isPrintKey);
     }
@@ -64,10 +69,9 @@ class WeightParser implements Parser {
   }
 
   /** An unstable line that no other follows was a press of the print key, and nothing was posted. */
-  private reportUnstableUnlessStreaming(rawValue: string): void {
-    const errorText = 'Weight was not stable. Let it settle and send it again.';
+  private reportUnlessStreaming(error: ErrorReading): void {
     this.cancelUnstableTimer = this.context.clock.startTimer(MAX_STREAM_INTERVAL_MS, () =>
-      this.reportErrorOnce({ kind: 'error', rawValue, errorText }),
+      this.reportErrorOnce(error),
     );
   }
 

@@ -1,3 +1,4 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type { ReactElement } from 'react';
 import type { Device } from '../../../core/configuration/schemas/deviceSchema';
 import type { CharacteristicOption } from '../../../core/devices/transports/Transport';
@@ -26,6 +27,7 @@ export function CharacteristicChooser({
       footer="This reader sends on several channels. Choose one and run a test read. If nothing arrives, choose the next under Advanced."
       options={characteristics.map(({ serviceUuid, charUuid }, index) => ({
         value: index,
+        icon: Bluetooth,
         label: `Channel ${index + 1}`,
         description: `${charUuid.toUpperCase()} in service ${serviceUuid.toUpperCase()}`,
       }))}

@@ -1,5 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactElement } from 'react';
 import { Button } from '../../../ui/Button';
 import { Section } from '../../../ui/Section';
@@ -26,7 +26,7 @@ export function InventorySection({ deviceId, isRunning }: InventorySectionProps)
       </Text>
       <Button
         variant="tonal"
-        icon={isRunning ? Square : Play}
+        icon={isRunning ? CircleStop : Play}
         label={isRunning ? 'Stop inventory' : 'Start inventory'}
         onPress={() =>
           isRunning ? devices.stopInventory(deviceId) : devices.startInventory(deviceId)

@@ -19,7 +19,7 @@ async function openBuiltinNfc() {
   return { ...app, nfc, runOperation, writeText };
 }
 
-describe('acceptance check 10, NDEF round trip', () => {
+describe('acceptance check 10: NDEF round trip', () => {
   test('through the built-in chip', async () => {
     const app = await openBuiltinNfc();
     await app.writeText('BIN-42');

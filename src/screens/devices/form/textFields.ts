@@ -44,7 +44,7 @@ export const TEXT_FIELDS = {
   },
   minRssiDbm: {
     label: 'Weakest signal (dBm)',
-    hint: '−50 is about arm’s length, and −80 across a room.',
+    hint: '-50 is about arm’s length, and -80 across a room.',
     isTechnical: true,
     // Android ignores this type and shows its text keyboard. Both have a minus sign.
     keyboardType: 'numbers-and-punctuation',

@@ -15,7 +15,7 @@ test('invites the user to add the first reader', async () => {
   expect(screen.getByText('Add a reader to start.')).toBeOnTheScreen();
 });
 
-test('acceptance check 11, Bluetooth denied: the banner opens the settings', async () => {
+test('acceptance check 11: with Bluetooth denied, the banner opens the settings', async () => {
   const app = await renderApp();
   await act(() => app.simulator.setFault('Bluetooth denied', true));
   await app.openTab('Devices');
