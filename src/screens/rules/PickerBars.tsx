@@ -33,7 +33,16 @@ export function PickerHeader(): ReactElement {
   const { inspector } = useRuntime();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    <View
+      style={[
+        styles.header,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left + SPACING.lg,
+          paddingRight: insets.right + SPACING.xs,
+        },
+      ]}
+    >
       <Icon source={Crosshair} color="onAccent" />
       <Text
         role="heading"
@@ -128,8 +137,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
     paddingBottom: SPACING.xs,
     backgroundColor: colors.accent,
   },

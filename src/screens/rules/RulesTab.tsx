@@ -17,7 +17,7 @@ export function RulesTab(): ReactElement {
           icon={Crosshair}
           tone="neutral"
           title="No rule selected"
-          message="A rule sends each scan to the right field, with no tap. Select one to edit it, or create a new one."
+          message="A rule sends each scan to the right field. Select one to edit it, or create one."
         />
       }
     >
