@@ -81,6 +81,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   firstRow: {
     borderTopWidth: 1,
+    // FlashList ignores a height difference of 1 point, which would leave gaps between rows.
+    paddingTop: 9,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
