@@ -61,11 +61,11 @@ export const states: ScreenshotState[] = [
     },
   },
   {
-    name: 'landscape-phone',
+    name: 'landscape',
     scenario: lockedScenario,
     async arrange(driver) {
       await openPrompt(driver);
-      await driver.page.setViewportSize({ width: 568, height: 320 });
+      await driver.page.setViewportSize({ width: 667, height: 375 });
       await typeDigits(driver, '24');
     },
   },

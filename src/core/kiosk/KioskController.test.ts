@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FakeScreenWakeLock } from '../../../dev/fakes/FakeScreenWakeLock';
 import { FakeSecureStore } from '../../../dev/fakes/FakeSecureStore';

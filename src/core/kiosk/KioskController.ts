@@ -8,7 +8,7 @@ import { PinAuthenticator, type PinVerification } from './PinAuthenticator';
 
 export const MAX_BLOCKED_HOST_COUNT = 10;
 
-export interface KioskState {
+interface KioskState {
   /** Kiosk mode is in force: only the page shows. */
   isLocked: boolean;
   /** Kiosk mode is enabled but was exited with the PIN. A restart locks again. */

@@ -6,10 +6,10 @@ import { Countdown } from './Countdown';
 import { hashPin, matchesPinHash, type PinHash } from './pinHash';
 import { PinRepository } from './PinRepository';
 
-export const MAX_FAILURE_COUNT = 5;
-export const LOCKOUT_DURATION_MS = 60_000;
+const MAX_FAILURE_COUNT = 5;
+const LOCKOUT_DURATION_MS = 60_000;
 
-export interface PinState {
+interface PinState {
   hasPin: boolean;
   /** 0 unless a lockout is running. */
   lockoutSeconds: number;

@@ -4,7 +4,7 @@ import { pinHashSchema, type PinHash } from './pinHash';
 const PIN_HASH_KEY = 'kiosk.pinHash';
 const FAILURE_COUNT_KEY = 'kiosk.failureCount';
 
-export interface StoredPin {
+interface StoredPin {
   pinHash: PinHash | null;
   failureCount: number;
 }

@@ -1,16 +1,16 @@
-import Globe from 'lucide-react-native/icons/globe';
-import House from 'lucide-react-native/icons/house';
-import ShieldBan from 'lucide-react-native/icons/shield-ban';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { normalizeHost, SUBDOMAIN_WILDCARD } from '../../core/browser/normalizeHost';
 import { decideNavigation } from '../../core/kiosk/navigationPolicy';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
+import { useRowStyles } from '../../ui/RowContent';
 import { DetailScreen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
 import { useRuntime } from '../common/AppContext';
 import { useRunAction } from '../common/useRunAction';
 import { AddHostForm } from './AddHostForm';
@@ -41,15 +41,12 @@ export function AllowedHostsScreen(): ReactElement {
         <ListRow
           title={startHost ?? 'No start page yet'}
           subtitle="The start page’s host is always allowed"
-          icon={House}
-          iconTone={startHost === null ? 'neutral' : 'accent'}
         />
         {otherHosts.map((host) => (
           <ListRow
             key={host}
             title={host}
             subtitle={host.startsWith(SUBDOMAIN_WILDCARD) ? 'Includes subdomains' : undefined}
-            icon={Globe}
             trailing={
               <IconButton
                 icon={Trash}
@@ -67,31 +64,31 @@ export function AllowedHostsScreen(): ReactElement {
         footer="If signing in fails in kiosk mode, the sign-in host appears here. Allow only hosts that you recognize."
       >
         {blockedHosts.length === 0 && (
-          <ListRow
-            title="Nothing blocked"
-            subtitle="Since the app last started"
-            icon={ShieldBan}
-            iconTone="neutral"
-          />
+          <ListRow title="Nothing blocked" subtitle="Since the app last started" />
         )}
         {blockedHosts.map((host) => (
-          <ListRow
-            key={host}
-            title={host}
-            icon={ShieldBan}
-            iconTone="danger"
-            trailing={
-              <Button
-                label="Allow"
-                accessibilityLabel={`Allow ${host}`}
-                variant="tonal"
-                isCompact
-                onPress={() => addHost(host)}
-              />
-            }
-          />
+          <BlockedHostRow key={host} host={host} onAllow={() => addHost(host)} />
         ))}
       </Section>
     </DetailScreen>
+  );
+}
+
+/** Never shortens `host`, because its end tells whose it is. */
+function BlockedHostRow({ host, onAllow }: { host: string; onAllow(): void }): ReactElement {
+  const rowStyles = useRowStyles();
+  return (
+    <View style={rowStyles.row}>
+      <Text variant="bodyMedium" style={rowStyles.texts}>
+        {host}
+      </Text>
+      <Button
+        label="Allow"
+        accessibilityLabel={`Allow ${host}`}
+        variant="tonal"
+        isCompact
+        onPress={onAllow}
+      />
+    </View>
   );
 }

@@ -18,7 +18,7 @@ import { IdleResetRow } from './IdleResetRow';
 import { SystemLockSteps } from './SystemLockSteps';
 import { usePinSetup } from './usePinSetup';
 
-const EXIT_INSTRUCTIONS = 'To exit, tap the top-right corner five times and enter the PIN.';
+const EXIT_INSTRUCTIONS = 'To exit, tap the top-right corner five times.';
 
 export function KioskSettingsScreen(): ReactElement {
   const { configuration, kiosk } = useRuntime();
@@ -45,7 +45,7 @@ export function KioskSettingsScreen(): ReactElement {
     if (startHost === null) return offerStartPage();
     const isConfirmed = await dialogs.askConfirmation({
       title: `Lock to ${startHost}?`,
-      message: EXIT_INSTRUCTIONS,
+      message: `${EXIT_INSTRUCTIONS} You’ll need the PIN.`,
       confirmLabel: hasPin ? 'Lock' : 'Choose PIN',
     });
     if (isConfirmed && (hasPin || (await requestPinSetup())))

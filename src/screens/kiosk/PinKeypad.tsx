@@ -96,7 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
   keypad: { gap: KEYPAD_ROW_GAP },
   row: { flexDirection: 'row', gap: 20 },
   key: { alignItems: 'center', borderRadius: RADIUS.full },
-  digitKey: { backgroundColor: colors.surfaceMuted },
+  digitKey: { backgroundColor: colors.border },
   pressedKey: { backgroundColor: colors.controlBorder },
   submitKey: { backgroundColor: colors.accent },
   digit: { fontSize: 30, lineHeight: 36 },

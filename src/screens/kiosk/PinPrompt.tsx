@@ -17,7 +17,7 @@ const MAX_KEY_SIZE = 78;
 /** The height that the header, Cancel and the gaps take in the stacked layout, without the icon. */
 const STACKED_CHROME_HEIGHT = 210;
 const MIN_STACKED_HEIGHT = 500;
-const MIN_HEIGHT_WITH_ICON = 690;
+const MIN_HEIGHT_WITH_ICON = { stacked: 690, sideBySide: 330 };
 
 interface PinPromptProps extends PinEntryCallbacks {
   title: string;
@@ -105,7 +105,7 @@ function usePromptLayout(): { isSideBySide: boolean; keySize: number; hasIcon: b
   return {
     isSideBySide,
     keySize: Math.max(MIN_TARGET_SIZE, Math.min(MAX_KEY_SIZE, fittingKeySize)),
-    hasIcon: isSideBySide || safeHeight >= MIN_HEIGHT_WITH_ICON,
+    hasIcon: safeHeight >= MIN_HEIGHT_WITH_ICON[isSideBySide ? 'sideBySide' : 'stacked'],
   };
 }
 

@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: 14,
     borderRadius: RADIUS.full,
     borderWidth: 1.5,
-    borderColor: colors.controlBorder,
+    borderColor: colors.textMuted,
   },
   filledDot: { borderColor: colors.text, backgroundColor: colors.text },
 }));

@@ -21,9 +21,9 @@ const STEP_TEXTS = {
 /** Asks for the current PIN if there is one, then for the new PIN twice, and saves it. */
 export function PinSetupPrompt({ onClose }: { onClose(isSaved: boolean): void }): ReactElement {
   const { kiosk } = useRuntime();
-  const [step, setStep] = useState<SetupStep>({
-    name: kiosk.store.getState().hasPin ? 'verify' : 'choose',
-  });
+  const [step, setStep] = useState<SetupStep>(
+    kiosk.store.getState().hasPin ? { name: 'verify' } : { name: 'choose' },
+  );
 
   async function handleSubmit(pin: string): Promise<string | null> {
     if (step.name === 'verify') {
