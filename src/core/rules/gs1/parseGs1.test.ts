@@ -1,6 +1,6 @@
 // The cases with GTIN 12312312312333 or 12312312312326 follow the unit tests of the GS1 Barcode
 // Syntax Engine (github.com/gs1/gs1-syntax-engine, Apache-2.0).
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseGs1 } from './parseGs1';
 
 function formatResult(value) {
