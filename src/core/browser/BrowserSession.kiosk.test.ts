@@ -1,5 +1,5 @@
 import { createTestBrowserSession } from '../../../test/support/createTestBrowserSession';
-import { BACKOFF_RESET_MS, MAX_RECOVERY_DELAY_MS } from './PageRecovery';
+import { BACKOFF_RESET_MS, DROPPED_RETRY_TIMEOUT_MS, MAX_RECOVERY_DELAY_MS } from './PageRecovery';
 
 const START_URL = 'https://example.test/receiving';
 const NEXT_URL = 'https://example.test/shipping';
@@ -133,12 +133,25 @@ describe('recovery', () => {
     expect(getState().isRetrying).toBe(false);
   });
 
-  test('replaces the view if a retry gets no answer', async () => {
+  test('lets a slow retry keep loading', async () => {
+    const { browser, clock, getState } = await openKiosk();
+    const { viewKey } = getState();
+    browser.handleLoadError(LOAD_ERROR);
+    browser.reload();
+
+    browser.handleLoadProgress(0.1);
+    clock.advanceByMs(MAX_RECOVERY_DELAY_MS - 1);
+
+    expect(getState().viewKey).toBe(viewKey);
+  });
+
+  test('replaces the view if it drops a retry', async () => {
     const { browser, clock, getState } = await openKiosk();
     const { viewKey } = getState();
     browser.handleLoadError(LOAD_ERROR);
 
-    clock.advanceByMs(2000 + MAX_RECOVERY_DELAY_MS);
+    browser.reload();
+    clock.advanceByMs(DROPPED_RETRY_TIMEOUT_MS);
 
     expect(getState().viewKey).toBe(viewKey + 1);
   });

@@ -40,8 +40,7 @@ export class PageLoader {
     if (isBundled || isRetrying || failure?.reason === 'rendererCrashed') {
       this.loadUrlInNewView(url);
     } else if (url === this.viewUrl && this.view) {
-      this.beginLoad(url);
-      this.view.reload();
+      this.reloadView(this.view, url);
     } else if (isFragmentNavigation(this.viewUrl, url) && !failure) {
       this.store.setState({ url, source: { url } });
     } else {
@@ -168,12 +167,24 @@ export class PageLoader {
     this.recordHistory({ canGoBack: false, canGoForward: false });
   }
 
+  /** Leaves the load state to the view's events, because a reload can be dropped without any. */
+  private reloadView(view: PageViewHandle, url: string): void {
+    const hasFailed = this.store.getState().failure !== null;
+    this.requestedUrl = url;
+    this.store.setState({ url, isRetrying: hasFailed });
+    // After a POST, iOS reloads by posting the form again and Android does nothing. Navigating to
+    // the same URL is a GET on both, unless the URL has a fragment.
+    const canNavigate = !hasFailed && this.bridge.getPageUrl() !== null && !url.includes('#');
+    if (canNavigate) view.injectScript(`location.replace(${JSON.stringify(url)})`);
+    else view.reload();
+  }
+
   /** The history entry can have the failed URL, and its commit must still clear the failure. */
   private beginTraversal(): void {
     this.store.setState(({ failure }) => ({ isRetrying: failure !== null }));
   }
 
-  private beginLoad(url: string, changes: Partial<BrowserState> = {}): void {
+  private beginLoad(url: string, changes: Partial<BrowserState>): void {
     const { failure } = this.store.getState();
     this.requestedUrl = url;
     this.bridge.handleNavigationStart();

@@ -6,6 +6,8 @@ import type { PageLoader } from './PageLoader';
 
 const RECOVERY_DELAYS_MS = [0, 2000, 5000, 10_000];
 export const MAX_RECOVERY_DELAY_MS = 30_000;
+/** A retry that has not begun to load by then was dropped, as Android does after a POST. */
+export const DROPPED_RETRY_TIMEOUT_MS = 3000;
 /** A failure this long after the previous attempt starts the delays over. */
 export const BACKOFF_RESET_MS = 120_000;
 
@@ -24,33 +26,41 @@ export class PageRecovery {
 
   constructor(private readonly options: PageRecoveryOptions) {
     this.unsubscribe = options.loader.store.subscribe((state, previous) => {
-      const hasChanged =
-        state.failure !== previous.failure || state.isRetrying !== previous.isRetrying;
-      if (hasChanged) this.updateSchedule();
+      const hasRetryChanged =
+        state.isRetrying !== previous.isRetrying ||
+        (state.isRetrying && state.loadProgress !== previous.loadProgress);
+      if (hasRetryChanged || state.failure !== previous.failure) this.updateSchedule();
     });
   }
 
   updateSchedule(): void {
-    const { clock, loader, getPolicy } = this.options;
-    const { failure, isRetrying } = loader.store.getState();
+    const { clock, loader } = this.options;
+    const { failure } = loader.store.getState();
     this.cancelTimer?.();
-    if (!failure || !(getPolicy().isKioskLocked || failure.reason === 'rendererCrashed')) return;
+    if (!failure) return;
 
     if (clock.getMonotonicTimeMs() - this.lastAttemptTimeMs >= BACKOFF_RESET_MS) {
       this.attemptIndex = 0;
     }
     // A network error does not clear at once, so it skips the immediate attempt.
     if (failure.reason === 'loadFailed') this.attemptIndex = Math.max(this.attemptIndex, 1);
-    // While a retry is under way, the timer only covers one that neither loads nor fails.
-    const delayMs = isRetrying ? undefined : RECOVERY_DELAYS_MS[this.attemptIndex];
-    this.cancelTimer = clock.startTimer(delayMs ?? MAX_RECOVERY_DELAY_MS, () => {
-      this.recoverPage(failure);
-    });
+    const delayMs = this.getDelayMs(failure);
+    if (delayMs === null) return;
+    this.cancelTimer = clock.startTimer(delayMs, () => this.recoverPage(failure));
   }
 
   dispose(): void {
     this.unsubscribe();
     this.cancelTimer?.();
+  }
+
+  /** Returns `null` if the next attempt is the operator's to make. */
+  private getDelayMs({ reason }: PageFailure): number | null {
+    const { isRetrying, loadProgress } = this.options.loader.store.getState();
+    if (isRetrying && loadProgress === 1) return DROPPED_RETRY_TIMEOUT_MS;
+    if (!this.options.getPolicy().isKioskLocked && reason !== 'rendererCrashed') return null;
+    if (isRetrying) return MAX_RECOVERY_DELAY_MS;
+    return RECOVERY_DELAYS_MS[this.attemptIndex] ?? MAX_RECOVERY_DELAY_MS;
   }
 
   private recoverPage({ reason, url }: PageFailure): void {

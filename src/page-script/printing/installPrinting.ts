@@ -1,5 +1,6 @@
 import type { PageChannel } from '../PageChannel';
 import { createSnapshot } from './createSnapshot';
+import { clearImageCache } from './readResources';
 
 export function installPrinting(channel: PageChannel): void {
   let requestedHtml: string | null = null;
@@ -23,6 +24,7 @@ export function installPrinting(channel: PageChannel): void {
 function captureWindow(view: Window): string {
   view.dispatchEvent(new Event('beforeprint'));
   const html = createSnapshot(view.document);
+  clearImageCache();
   view.dispatchEvent(new Event('afterprint'));
   return html;
 }

@@ -4,6 +4,13 @@ const RELATIVE_CSS_URL = /url\("(?!#|data:)([^"]+)"\)/g;
 /** A larger image is linked: encoding it would be slow, and could exceed the snapshot's limit. */
 const MAX_EMBEDDED_PIXEL_COUNT = 1_000_000;
 
+/** Maps an image's URL to its data URL, so that an icon in every table row is encoded once. */
+const encodedImages = new Map<string, string>();
+
+export function clearImageCache(): void {
+  encodedImages.clear();
+}
+
 /** Returns the sheet's current rules, including those that scripts inserted. */
 export function readStyleSheet(sheet: CSSStyleSheet): string {
   if (sheet.disabled) return '';
@@ -37,7 +44,12 @@ function encodeImage(image: HTMLImageElement): string {
   const url = image.currentSrc || image.src;
   const isEmbeddable = width > 0 && width * height <= MAX_EMBEDDED_PIXEL_COUNT;
   if (!isEmbeddable || url.startsWith('data:')) return url;
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
-  return canvas.toDataURL();
+  let dataUrl = encodedImages.get(url);
+  if (!dataUrl) {
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
+    canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
+    dataUrl = canvas.toDataURL();
+    encodedImages.set(url, dataUrl);
+  }
+  return dataUrl;
 }

@@ -2,13 +2,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import Nfc from 'lucide-react-native/icons/nfc';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { createThemedStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useRuntime } from '../common/AppContext';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useReaders, type Reader } from './useReaders';
 
 /** The buttons under the page, in kiosk mode too. Absent unless one of them applies. */
@@ -30,16 +31,13 @@ export function ActionBar(): ReactElement | null {
       {rfidReaders.map((reader) => (
         <InventoryButton key={reader.device.id} {...reader} isNamed={rfidReaders.length > 1} />
       ))}
-      {canScanTag && (
-        <Button label="Scan tag" icon={Nfc} onPress={() => void scanTag()} style={styles.button} />
-      )}
+      {canScanTag && <ActionButton label="Scan tag" icon={Nfc} onPress={() => void scanTag()} />}
       {isKioskPaused && (
-        <Button
+        <ActionButton
           label="Resume kiosk"
           icon={Lock}
           variant="tonal"
           onPress={() => kiosk.resumeKiosk()}
-          style={styles.button}
         />
       )}
     </View>
@@ -48,19 +46,22 @@ export function ActionBar(): ReactElement | null {
 
 function InventoryButton({ device, status, isNamed }: Reader & { isNamed: boolean }): ReactElement {
   const { devices } = useRuntime();
-  const styles = useStyles();
   const isRunning = status.inventory === 'running';
   return (
-    <Button
+    <ActionButton
       label={`${isRunning ? 'Stop' : 'Start'} ${isNamed ? device.name : 'inventory'}`}
       icon={isRunning ? Square : RadioTower}
       tone={isRunning ? 'danger' : 'accent'}
       onPress={() =>
         isRunning ? devices.stopInventory(device.id) : devices.startInventory(device.id)
       }
-      style={styles.button}
     />
   );
+}
+
+function ActionButton(props: ComponentProps<typeof Button>): ReactElement {
+  const styles = useStyles();
+  return <Button {...props} isCompact={useIsNarrowLayout()} style={styles.button} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

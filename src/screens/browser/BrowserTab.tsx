@@ -45,7 +45,10 @@ export function BrowserTab(): ReactElement {
       style={styles.screen}
     >
       {isPicking && <PickerHeader />}
-      <View style={[styles.screen, safeArea, isLocked && hasFailed && styles.failedKiosk]}>
+      <View
+        style={[styles.screen, safeArea, isLocked && hasFailed && styles.failedKiosk]}
+        onTouchStart={() => browser.recordActivity()}
+      >
         {!isPicking && !isLocked && <BrowserToolbar />}
         <KioskExit>
           {isLocked && <LostReaderBar />}

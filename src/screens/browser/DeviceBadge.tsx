@@ -7,10 +7,12 @@ import { StyleSheet } from 'react-native';
 import { StatusPill } from '../../ui/StatusPill';
 import { Touchable } from '../../ui/Touchable';
 import { useOpenTab } from '../common/routes';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useReaders, type Reader } from './useReaders';
 
 export function DeviceBadge(): ReactElement {
   const openTab = useOpenTab();
+  const isNarrow = useIsNarrowLayout();
   const pill = describeReaders(useReaders());
   return (
     <Touchable
@@ -20,7 +22,7 @@ export function DeviceBadge(): ReactElement {
       onPress={() => openTab('Devices')}
       style={styles.badge}
     >
-      <StatusPill {...pill} isLarge />
+      <StatusPill {...pill} isLarge={!isNarrow} />
     </Touchable>
   );
 }

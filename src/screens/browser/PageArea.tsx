@@ -22,7 +22,7 @@ export function PageArea(): ReactElement {
   );
 
   return (
-    <View style={styles.fill} onTouchStart={() => browser.recordActivity()}>
+    <View style={styles.fill}>
       <View collapsable={false} aria-hidden={failure !== null} style={styles.fill}>
         {source && !isViewDead && (
           <PageView
