@@ -43,7 +43,7 @@ const valueRegexSchema = createTextSchema()
     if ('errorText' in compiled) context.addIssue(compiled.errorText);
   });
 
-const gs1TargetSchema = z.object({
+const gs1TargetSchema = z.strictObject({
   ai: z
     .string(INVALID_AI_TEXT)
     .trim()
