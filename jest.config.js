@@ -37,6 +37,11 @@ function createScreenProject(platform) {
     preset,
     testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
+    // React Navigation sets state from timers, which must not fire outside `act`.
+    fakeTimers: {
+      enableGlobally: true,
+      doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'],
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeLibraries.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
