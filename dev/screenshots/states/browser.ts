@@ -79,6 +79,13 @@ export const states: ScreenshotState[] = [
       }),
     ),
   ),
+  createPageState('preview-other-site', async (driver) => {
+    await driver.page.route('https://other.test/**', (route) =>
+      route.fulfill({ contentType: 'text/html', body: '<h1>Another site</h1>' }),
+    );
+    await driver.evaluate(({ runtime }) => runtime.browser.openUrl('https://other.test/'));
+    await driver.waitForText('The preview can’t scan into this site');
+  }),
   createPageState('load-failed', failLoad),
   createPageState('page-crashed', async (driver) => {
     // The first crash recovers at once; the second one waits.
