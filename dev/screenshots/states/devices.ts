@@ -110,7 +110,9 @@ export const states: ScreenshotState[] = [
         simulator.setFault('Wi-Fi adapters unreachable', true);
       });
       const failureNotice = await driver.waitForText('scans failed');
-      await failureNotice.waitFor({ state: 'hidden' });
+      // A dismissed notice stays mounted above the top edge.
+      while (((await failureNotice.boundingBox())?.y ?? -1) >= 0)
+        await driver.page.waitForTimeout(250);
       if (driver.isWide) await driver.press(/^DISTO/);
     },
   },

@@ -74,5 +74,5 @@ export function describeDevice(device: Device): string {
 }
 
 export function formatSignalStrength(rssiDbm: number): string {
-  return `${String(rssiDbm).replace('-', '−')} dBm`;
+  return `${String(rssiDbm).replace('-', '−')}\u00a0dBm`;
 }

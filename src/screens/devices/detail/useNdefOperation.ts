@@ -13,26 +13,32 @@ export type NdefOutcome =
   | { phase: 'written' }
   | { phase: 'failed'; error: NdefError };
 
-type NdefState = { phase: 'idle' } | { phase: 'waiting' } | NdefOutcome;
+export type NdefState = { phase: 'idle' } | { phase: 'waiting' } | NdefOutcome;
+type OperationKind = 'read' | 'write';
 
 interface NdefOperation {
-  state: NdefState;
+  /** Only the latest operation has a state other than `idle`. */
+  states: Record<OperationKind, NdefState>;
   readTag(): Promise<void>;
   writeTag(record: NdefRecord): Promise<void>;
   cancelOperation(): void;
 }
 
+const IDLE_STATES: NdefOperation['states'] = { read: { phase: 'idle' }, write: { phase: 'idle' } };
+
 /** Runs one Read NDEF or Write NDEF at a time, and cancels it when the screen loses focus. */
 export function useNdefOperation(deviceId: string): NdefOperation {
   const { devices } = useRuntime();
-  const [state, setState] = useState<NdefState>({ phase: 'idle' });
+  const [states, setStates] = useState(IDLE_STATES);
   const controllerRef = useRef<AbortController | null>(null);
   const cancelOperation = useCallback(() => controllerRef.current?.abort(), []);
   useFocusEffect(useCallback(() => cancelOperation, [cancelOperation]));
 
   async function runOperation(
+    kind: OperationKind,
     operation: (tagAccess: NdefTagAccess, signal: AbortSignal) => Promise<NdefOutcome>,
   ): Promise<void> {
+    const setState = (state: NdefState): void => setStates({ ...IDLE_STATES, [kind]: state });
     cancelOperation();
     devices.stopTestRead();
     const controller = new AbortController();
@@ -52,15 +58,15 @@ export function useNdefOperation(deviceId: string): NdefOperation {
   }
 
   return {
-    state,
+    states,
     cancelOperation,
     readTag: () =>
-      runOperation(async (tagAccess, signal) => ({
+      runOperation('read', async (tagAccess, signal) => ({
         phase: 'read',
         records: await tagAccess.readNdef(signal),
       })),
     writeTag: (record) =>
-      runOperation(async (tagAccess, signal) => {
+      runOperation('write', async (tagAccess, signal) => {
         await tagAccess.writeNdef(record, signal);
         return { phase: 'written' };
       }),
