@@ -96,7 +96,11 @@ describe('picking a field', () => {
 describe('failures', () => {
   test('explains a storage failure, and starts after a retry', async () => {
     const services = createTestServices();
-    jest.spyOn(services, 'openSqlConnection').mockRejectedValueOnce(new Error('disk is full'));
+    const connection = await services.openSqlConnection();
+    jest
+      .spyOn(services, 'openSqlConnection')
+      .mockRejectedValueOnce(new Error('disk is full'))
+      .mockResolvedValueOnce(connection);
     await render(<App services={services} />);
     expect(await screen.findByText('disk is full')).toBeOnTheScreen();
 
