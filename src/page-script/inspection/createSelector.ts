@@ -1,4 +1,3 @@
-import { finder } from '@medv/finder';
 import type { PickedField } from '../../core/bridge/messages/inspectionMessages';
 import { findTarget } from '../dom/findTarget';
 import { isAuthoredId, isAuthoredName } from './generatedNames';
@@ -7,9 +6,11 @@ const NAME_ATTRIBUTES = ['name', 'formcontrolname', 'data-testid', 'data-test', 
 /** These change with the page's language, so they are tried after the ID. */
 const LABEL_ATTRIBUTES = ['aria-label', 'label', 'placeholder', 'title'];
 const MAX_ATTRIBUTE_LENGTH = 60;
-const MAX_PATH_CHECKS = 1000;
 
-/** Returns the most stable selector that a delivery resolves to `field`, one of `pageFields`. */
+/**
+ * Returns the most stable selector that a delivery resolves to `field`, one of `pageFields`.
+ * It uses no classes: they are often generated, or reflect a state such as focus.
+ */
 export function createSelector(
   field: Element,
   pageFields: Element[],
@@ -26,12 +27,10 @@ export function createSelector(
   const attributeSelector = attributeSelectors.find(findsOnlyField);
   if (attributeSelector) return { selector: attributeSelector, quality: 'stable' };
 
-  const paths = owners.flatMap(listPathSelectors);
-  const namedPath = paths.find(
-    (path) => /[#[]/.test(path) && !path.includes(':nth-') && findsOnlyField(path),
-  );
-  if (namedPath) return { selector: namedPath, quality: 'stable' };
+  const scopedSelector = owners.flatMap(listScopedSelectors).find(findsOnlyField);
+  if (scopedSelector) return { selector: scopedSelector, quality: 'stable' };
 
+  const paths = owners.map(createPositionalSelector);
   const candidates = [...attributeSelectors, ...paths];
   const selector = paths.find(findsOnlyField) ?? candidates.find(findsField);
   if (selector) return { selector, quality: 'positional' };
@@ -73,20 +72,27 @@ function isStableAttribute(name: string, value: string): boolean {
   );
 }
 
-/** Uses no classes: they are often generated, or reflect a state such as focus. */
-function listPathSelectors(element: Element): string[] {
-  try {
-    return [
-      finder(element, {
-        root: element.getRootNode() as Element,
-        idName: isAuthoredId,
-        className: () => false,
-        attr: isStableAttribute,
-        maxNumberOfPathChecks: MAX_PATH_CHECKS,
-      }),
-    ];
-  } catch {
-    // finder throws if no path is unique, which is possible at the top of a shadow root.
-    return [];
+/** Returns selectors that name `element` within each named ancestor, nearest first. */
+function listScopedSelectors(element: Element): string[] {
+  const ownSelector = listAttributeSelectors(element)[0] ?? CSS.escape(element.localName);
+  const selectors: string[] = [];
+  for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
+    selectors.push(...listAttributeSelectors(ancestor).map((scope) => `${scope} ${ownSelector}`));
   }
+  return selectors;
+}
+
+/** Returns the path from the nearest ancestor with an authored ID, or else from the root. */
+function createPositionalSelector(element: Element): string {
+  const { localName, parentElement, parentNode } = element;
+  const siblings = [...(parentNode?.children ?? [])].filter(
+    (other) => other.localName === localName,
+  );
+  const position = siblings.length > 1 ? `:nth-of-type(${siblings.indexOf(element) + 1})` : '';
+  const step = CSS.escape(localName) + position;
+  if (!parentElement || localName === 'body') return step;
+  const parentPath = isAuthoredId(parentElement.id)
+    ? `#${parentElement.id}`
+    : createPositionalSelector(parentElement);
+  return `${parentPath} > ${step}`;
 }
