@@ -34,6 +34,8 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  // In test/, `useBrowser` and its like register Jest hooks and are no React hooks.
+  { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {
     files: ['src/**'],
     ignores: TEST_FILES,

@@ -20,6 +20,7 @@ import { KioskController } from './kiosk/KioskController';
 import { PageInspector } from './rules/PageInspector';
 import { ScanLog } from './scan-log/ScanLog';
 import { ScanPipeline } from './scanning/ScanPipeline';
+import { subscribeToKeyboardScans } from './scanning/subscribeToKeyboardScans';
 import { Database } from './storage/Database';
 
 /** Everything that the core needs from the platform. */
@@ -101,7 +102,7 @@ export async function createRuntime(services: CoreServices): Promise<Runtime> {
     onReading: (device, reading) => scanning.handleReading(device, reading),
   });
   const inspector = new PageInspector({ bridge, scanning });
-  bridge.subscribe('keyboardScan', (scan) => devices.handleKeyboardScan(scan));
+  subscribeToKeyboardScans(bridge, clock, (scan) => devices.handleKeyboardScan(scan));
   syncPageSettings({ bridge, configuration, kiosk });
 
   async function close(): Promise<void> {

@@ -21,17 +21,19 @@ export class PageChannel {
     keyboard: { maxKeyIntervalMs: 30, terminator: 'enter', keyLayout: 'system' },
     isKioskLocked: false,
   };
-  private token: string | null = null;
-  private readonly unsentMessages: PageMessage[] = [];
-  private readonly handlers = new Map<PageCommand['type'], CommandHandler<never>>();
+  #token: string | null = null;
+  readonly #unsentMessages: PageMessage[] = [];
+  readonly #handlers = new Map<PageCommand['type'], CommandHandler<never>>();
 
   /** Starts the handshake. Call it after all command handlers are registered. */
   open(): void {
-    Object.defineProperty(window, '__scanBrowser', { value: (json: string) => this.receive(json) });
+    Object.defineProperty(window, '__scanBrowser', {
+      value: (json: string) => this.#receive(json),
+    });
     // A document that returns from the back/forward cache is a new document to the app.
     addEventListener('pageshow', (event) => {
       if (!event.persisted) return;
-      this.token = null;
+      this.#token = null;
       postToApp(HELLO_MESSAGE);
     });
     postToApp(HELLO_MESSAGE);
@@ -39,8 +41,8 @@ export class PageChannel {
 
   /** Sends `message`, or holds it until the handshake is complete. */
   send(message: PageMessage): void {
-    if (this.token === null) this.unsentMessages.push(message);
-    else postToApp(`${this.token} ${JSON.stringify(message)}`);
+    if (this.#token === null) this.#unsentMessages.push(message);
+    else postToApp(`${this.#token} ${JSON.stringify(message)}`);
   }
 
   /** `isForThisDocument` is false for a command that was addressed to the previous document. */
@@ -48,7 +50,7 @@ export class PageChannel {
     type: Type,
     handler: CommandHandler<PageCommandOf<Type>>,
   ): void {
-    this.handlers.set(type, handler);
+    this.#handlers.set(type, handler);
   }
 
   /** Calls `callback` for the top window and each same-origin frame's window, now and later. */
@@ -56,17 +58,17 @@ export class PageChannel {
     observeWindows(callback);
   }
 
-  private receive(json: string): void {
+  #receive(json: string): void {
     const { token, command } = JSON.parse(json) as { token: string; command: PageCommand };
     if (command.type === 'connect' || command.type === 'updateSettings')
       this.settings = command.settings;
     if (command.type === 'connect') {
-      this.token ??= token;
+      this.#token ??= token;
       this.send({ type: 'ready', url: location.href });
-      this.unsentMessages.splice(0).forEach((message) => this.send(message));
+      this.#unsentMessages.splice(0).forEach((message) => this.send(message));
       discoverWindows();
     }
-    this.handlers.get(command.type)?.(command as never, token === this.token);
+    this.#handlers.get(command.type)?.(command as never, token === this.#token);
   }
 }
 

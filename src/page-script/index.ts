@@ -1,4 +1,5 @@
 // The program that runs inside every page. The web view may inject it twice, or late.
+// Its classes use `#` members, whose names the minifier can shorten.
 import { Chain } from './delivery/Chain';
 import { installDelivery } from './delivery/installDelivery';
 import { PageActivity } from './delivery/PageActivity';

@@ -1,7 +1,6 @@
 import type { PageMessageOf } from '../bridge/messages';
 import type { DeliveryPlan, PageContext } from '../bridge/messages/deliveryMessages';
 import type { PageBridge } from '../bridge/PageBridge';
-import type { PageDocument } from '../bridge/PageLifecycle';
 import type { Clock } from '../common/Clock';
 import {
   BROWSER_HIDDEN,
@@ -12,14 +11,13 @@ import {
   PAGE_NOT_ALLOWED,
   PAGE_TIMEOUT,
 } from './failureOutcomes';
+import { PageObserver } from './PageObserver';
 import type { OpenChain, PlannedDelivery } from './planDelivery';
 import type { ScanOutcome } from './Scan';
 
 export const REPLY_TIMEOUT_MS = 3000;
 export const TARGET_TIMEOUT_MS = 1000;
 export const PAGE_TIMEOUT_MS = 10_000;
-/** A deferred delivery is sent again after this long even if the `idle` message was lost. */
-const DEFERRED_RETRY_DELAY_MS = 500;
 
 type DeliveryReply = PageMessageOf<'deliveryResult'>;
 
@@ -36,7 +34,7 @@ export interface DeliveryRequest {
 /** Takes one scan to the page and returns what became of it. */
 export class ScanDeliverer {
   private lastDeliveryId = 0;
-  private lastReply: { pageDocument: PageDocument; context: PageContext } | null = null;
+  private readonly page: PageObserver;
   private chainDeviceId: string | null = null;
   /** When the page stopped taking deliveries; the scans behind the first share its timeout. */
   private blockedSinceMs: number | null = null;
@@ -48,16 +46,18 @@ export class ScanDeliverer {
   constructor(
     private readonly bridge: PageBridge,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.page = new PageObserver(bridge, clock);
+  }
 
   /** Returns the page's location as of its last message, or an empty string without a page. */
   getPageUrl(): string {
-    return this.getContext().url;
+    return this.page.getContext().url;
   }
 
   async deliver(request: DeliveryRequest): Promise<ScanOutcome> {
     for (;;) {
-      const context = this.getContext();
+      const context = this.page.getContext();
       const { url, chainRuleId } = context;
       const chain =
         chainRuleId === null ? null : { ruleId: chainRuleId, deviceId: this.chainDeviceId };
@@ -73,12 +73,6 @@ export class ScanDeliverer {
         return { rule, url, isPasswordField, isChained: plan.purpose === 'chain', ...outcome };
       }
     }
-  }
-
-  private getContext(): PageContext {
-    const pageDocument = this.bridge.document;
-    if (this.lastReply?.pageDocument === pageDocument) return this.lastReply.context;
-    return { url: pageDocument?.url ?? '', chainRuleId: null };
   }
 
   private findObstacle(
@@ -107,9 +101,9 @@ export class ScanDeliverer {
     { plan, rule, rejectionText }: PlannedDelivery,
     context: PageContext,
   ): Promise<ScanOutcome | null> {
-    if (this.bridge.isNavigating) {
+    if (!this.page.canTakeDelivery) {
       this.blockedSinceMs ??= this.clock.getMonotonicTimeMs();
-      await this.waitForPageChange(this.getRemainingTimeMs(request));
+      await this.page.waitForChange(this.getRemainingTimeMs(request));
       return null;
     }
 
@@ -121,7 +115,6 @@ export class ScanDeliverer {
 
     if (reply?.outcome === 'stale' || reply?.outcome === 'deferred') {
       this.blockedSinceMs ??= this.clock.getMonotonicTimeMs();
-      if (reply.outcome === 'deferred') await this.waitForPageChange(DEFERRED_RETRY_DELAY_MS);
       return null;
     }
     this.blockedSinceMs = null;
@@ -147,7 +140,6 @@ export class ScanDeliverer {
     expectedContext: PageContext,
     targetTimeoutMs: number,
   ): Promise<DeliveryReply | null> {
-    const pageDocument = this.bridge.document;
     const deliveryId = (this.lastDeliveryId += 1);
     const timeoutMs = REPLY_TIMEOUT_MS + targetTimeoutMs + plan.actionDelayMs;
     const expiresAtMs = this.clock.getWallTimeMs() + timeoutMs;
@@ -164,27 +156,10 @@ export class ScanDeliverer {
       'deliveryResult',
       { timeoutMs, isResponse: (message) => message.deliveryId === deliveryId },
     );
-    if (!reply || !pageDocument) return null;
-
-    this.lastReply = { pageDocument, context: reply.context };
     for (const { selector } of plan.fields) {
-      if (reply.isPasswordField === true) this.passwordSelectors.add(selector);
-      if (reply.isPasswordField === false) this.passwordSelectors.delete(selector);
+      if (reply?.isPasswordField === true) this.passwordSelectors.add(selector);
+      if (reply?.isPasswordField === false) this.passwordSelectors.delete(selector);
     }
     return reply;
-  }
-
-  private waitForPageChange(timeoutMs: number): Promise<void> {
-    return new Promise((resolve) => {
-      const finishWaiting = (): void => {
-        cleanups.forEach((cleanup) => cleanup());
-        resolve();
-      };
-      const cleanups = [
-        this.clock.startTimer(timeoutMs, finishWaiting),
-        this.bridge.subscribeToState(finishWaiting),
-        this.bridge.subscribe('idle', finishWaiting),
-      ];
-    });
   }
 }

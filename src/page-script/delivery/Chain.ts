@@ -14,13 +14,16 @@ interface OpenChain {
 
 /** Remembers that a rule's `nextSelector` field is waiting for the next scan. */
 export class Chain {
-  private openChain: OpenChain | null = null;
+  #openChain: OpenChain | null = null;
+  readonly #activity: PageActivity;
 
-  constructor(private readonly activity: PageActivity) {}
+  constructor(activity: PageActivity) {
+    this.#activity = activity;
+  }
 
   /** Returns the ID of the rule whose second field is still waiting. */
   getRuleId(): string | null {
-    const chain = this.openChain;
+    const chain = this.#openChain;
     if (!chain) return null;
     if (chain.isInterrupted || chain.url !== location.href) return null;
     if (chain.field?.isConnected === false) {
@@ -28,11 +31,11 @@ export class Chain {
       if (replacement) this.watchField(replacement);
       else this.close();
     }
-    return this.openChain?.ruleId ?? null;
+    return this.#openChain?.ruleId ?? null;
   }
 
   open(ruleId: string, nextSelector: string): void {
-    this.openChain = {
+    this.#openChain = {
       ruleId,
       nextSelector,
       url: location.href,
@@ -42,38 +45,38 @@ export class Chain {
   }
 
   close(): void {
-    this.openChain = null;
+    this.#openChain = null;
   }
 
   watchField(field: HTMLElement): void {
-    if (!this.openChain) return;
-    this.openChain.field = field;
-    field.addEventListener('input', this.handleInput);
-    field.addEventListener('blur', this.handleBlur);
+    if (!this.#openChain) return;
+    this.#openChain.field = field;
+    field.addEventListener('input', this.#handleInput);
+    field.addEventListener('blur', this.#handleBlur);
   }
 
   /** Returns a function that undoes the interruptions from now on: a scan's own keys are no edit. */
   createCheckpoint(): () => void {
-    const chain = this.openChain;
+    const chain = this.#openChain;
     const isInterrupted = chain?.isInterrupted ?? false;
     return () => {
       if (chain) chain.isInterrupted = isInterrupted;
     };
   }
 
-  private readonly handleInput = (event: Event): void => {
-    if (event.isTrusted) this.interruptChain(event);
+  readonly #handleInput = (event: Event): void => {
+    if (event.isTrusted) this.#interruptChain(event);
   };
 
-  private readonly handleBlur = (event: Event): void => {
+  readonly #handleBlur = (event: Event): void => {
     const field = event.currentTarget as Element;
     // The field stays active when the whole web view loses the system focus.
     const isStillActive = (field.getRootNode() as SearchRoot).activeElement === field;
     // A delivery from another device may take the focus; the operator did not leave.
-    if (!isStillActive && !this.activity.isDelivering) this.interruptChain(event);
+    if (!isStillActive && !this.#activity.isDelivering) this.#interruptChain(event);
   };
 
-  private interruptChain({ currentTarget }: Event): void {
-    if (this.openChain?.field === currentTarget) this.openChain.isInterrupted = true;
+  #interruptChain({ currentTarget }: Event): void {
+    if (this.#openChain?.field === currentTarget) this.#openChain.isInterrupted = true;
   }
 }

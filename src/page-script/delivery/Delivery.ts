@@ -4,11 +4,11 @@ import type {
   DeliveryField,
   PageContext,
 } from '../../core/bridge/messages/deliveryMessages';
-import { getFieldLabel, isField, isInput } from '../dom/fields';
+import { getFieldLabel, isConsumed, isField, isInput } from '../dom/fields';
 import { moveFocus } from '../dom/focus';
 import { waitForNextTask, waitUntil } from '../dom/waiting';
 import { getWindow, registerWindow } from '../dom/windows';
-import { isConsumed, pressEnter, pressTab, submitOwnerForm } from './afterActions';
+import { pressEnter, pressTab, submitOwnerForm } from './afterActions';
 import type { Chain } from './Chain';
 import { DeliveryError } from './DeliveryError';
 import { checkTarget, fillField } from './fillField';
@@ -39,32 +39,36 @@ export function getPageContext(chain: Chain): PageContext {
 
 /** One command, from finding its fields to the page having consumed its value. */
 export class Delivery {
-  private targets: (HTMLElement | null)[] = [];
-  private filledTarget: HTMLElement | null = null;
+  #targets: (HTMLElement | null)[] = [];
+  #filledTarget: HTMLElement | null = null;
+  readonly #command: DeliveryCommand;
+  readonly #activity: PageActivity;
+  readonly #chain: Chain;
 
-  constructor(
-    private readonly command: DeliveryCommand,
-    private readonly activity: PageActivity,
-    private readonly chain: Chain,
-  ) {}
+  constructor(command: DeliveryCommand, activity: PageActivity, chain: Chain) {
+    this.#command = command;
+    this.#activity = activity;
+    this.#chain = chain;
+  }
 
   /** Waits for the fields. Resolves to an outcome if the delivery cannot go on to `writeFields`. */
   async awaitTargets(): Promise<DeliveryOutcome | null> {
-    const { purpose, targetTimeoutMs } = this.command;
-    this.assertTimeRemains(targetTimeoutMs + this.command.actionDelayMs);
+    const { purpose, targetTimeoutMs } = this.#command;
+    this.#assertTimeRemains(targetTimeoutMs + this.#command.actionDelayMs);
     const isReady = (target: HTMLElement | null): boolean => target !== null && !isLocked(target);
     const isFinished = (): boolean =>
-      this.findInterruption() !== null || this.locateTargets().every(isReady);
+      this.#findInterruption() !== null || this.#locateTargets().every(isReady);
     if (!isFinished()) await waitUntil(isFinished, targetTimeoutMs);
-    return this.findInterruption() ?? (purpose === 'probe' ? 'done' : null);
+    return this.#findInterruption() ?? (purpose === 'probe' ? 'done' : null);
   }
 
   async writeFields(): Promise<void> {
-    const { command, chain } = this;
-    this.assertTimeRemains(command.actionDelayMs);
+    const command = this.#command;
+    const chain = this.#chain;
+    this.#assertTimeRemains(command.actionDelayMs);
     // Every field is checked first, so that a GS1 barcode fills all of its fields or none.
     const writes = command.fields.map((value, index): [HTMLElement, DeliveryField] => {
-      const target = this.targets[index];
+      const target = this.#targets[index];
       if (!target) {
         if (command.purpose === 'chain') chain.close();
         throw createMissingTargetError();
@@ -78,19 +82,19 @@ export class Delivery {
       markTargetWindow(getWindow(target));
       if (command.purpose === 'chain') chain.close();
       const filledTarget = await fillField(target, value, command);
-      this.filledTarget ??= filledTarget;
+      this.#filledTarget ??= filledTarget;
       if (command.purpose === 'test') highlightField(filledTarget);
     }
   }
 
   async runAfterAction(): Promise<void> {
-    const { afterAction, actionDelayMs, fields, inputMode, chain } = this.command;
-    if (afterAction === 'none' || !this.filledTarget) return;
-    const { activity } = this;
+    const { afterAction, actionDelayMs, fields, inputMode, chain } = this.#command;
+    if (afterAction === 'none' || !this.#filledTarget) return;
+    const activity = this.#activity;
     await waitUntil(() => activity.isNavigating, actionDelayMs);
 
-    const target = this.filledTarget.isConnected
-      ? this.filledTarget
+    const target = this.#filledTarget.isConnected
+      ? this.#filledTarget
       : locateTarget(fields[0]?.selector ?? null, inputMode);
     const form = afterAction === 'submit' && target && findForm(target);
     if (form)
@@ -100,24 +104,25 @@ export class Delivery {
       );
     // A page that submits by itself on input has the value; acting as well would send it twice.
     if (activity.isNavigating) return;
-    this.assertTimeRemains(0);
+    this.#assertTimeRemains(0);
 
     const nextField = chain && locateTarget(chain.nextSelector, 'setValue');
     if (target) {
-      this.filledTarget = target;
+      this.#filledTarget = target;
       if (fields.length > 1 && inputMode !== 'event') moveFocus(target);
       if (afterAction === 'enter') pressEnter(target);
       if (afterAction === 'submit') submitOwnerForm(target);
       if (afterAction === 'tab') pressTab(target, nextField);
     }
-    if (chain) this.chain.open(chain.ruleId, chain.nextSelector);
+    if (chain) this.#chain.open(chain.ruleId, chain.nextSelector);
   }
 
   /** Resolves when the page is ready for the next scan. It runs after the reply. */
   async settle(): Promise<void> {
-    const { afterAction, insertMode, chain } = this.command;
-    const { activity, filledTarget } = this;
-    if (chain) return this.focusNextField(chain.nextSelector);
+    const { afterAction, insertMode, chain } = this.#command;
+    const activity = this.#activity;
+    const filledTarget = this.#filledTarget;
+    if (chain) return this.#focusNextField(chain.nextSelector);
     if (afterAction !== 'enter' && afterAction !== 'submit') return;
     await waitForNextTask();
     // A list of lines is never cleared, and the next line overwrites nothing.
@@ -131,50 +136,50 @@ export class Delivery {
   }
 
   describeTargets(): Pick<DeliveryResult, 'fieldLabel' | 'isPasswordField'> {
-    const [firstTarget] = this.targets;
+    const [firstTarget] = this.#targets;
     if (!firstTarget) return {};
     return {
       fieldLabel: getFieldLabel(firstTarget),
-      isPasswordField: this.targets.some(
+      isPasswordField: this.#targets.some(
         (target) => target && isInput(target) && target.type === 'password',
       ),
     };
   }
 
-  private locateTargets(): (HTMLElement | null)[] {
-    const { fields, inputMode } = this.command;
-    this.targets = fields.map(({ selector }) => locateTarget(selector, inputMode));
-    return this.targets;
+  #locateTargets(): (HTMLElement | null)[] {
+    const { fields, inputMode } = this.#command;
+    this.#targets = fields.map(({ selector }) => locateTarget(selector, inputMode));
+    return this.#targets;
   }
 
-  private findInterruption(): 'stale' | 'deferred' | null {
-    if (this.activity.isBusy) return 'deferred';
-    const { url, chainRuleId } = getPageContext(this.chain);
-    const { expectedContext } = this.command;
+  #findInterruption(): 'stale' | 'deferred' | null {
+    if (this.#activity.isBusy) return 'deferred';
+    const { url, chainRuleId } = getPageContext(this.#chain);
+    const { expectedContext } = this.#command;
     return url === expectedContext.url && chainRuleId === expectedContext.chainRuleId
       ? null
       : 'stale';
   }
 
   /** The app reports an unanswered delivery as failed, so a late one must not act. */
-  private assertTimeRemains(waitMs: number): void {
-    if (getWallTimeMs() + waitMs + REPLY_MARGIN_MS > this.command.expiresAtMs)
+  #assertTimeRemains(waitMs: number): void {
+    if (getWallTimeMs() + waitMs + REPLY_MARGIN_MS > this.#command.expiresAtMs)
       throw new DeliveryError('expired');
   }
 
   /** The page may render or enable the second field only after the first has been filled. */
-  private async focusNextField(nextSelector: string): Promise<void> {
+  async #focusNextField(nextSelector: string): Promise<void> {
     const findNextField = (): HTMLElement | null => {
       const field = locateTarget(nextSelector, 'setValue');
       return field && !isLocked(field) ? field : null;
     };
     await waitUntil(
-      () => this.activity.isNavigating || findNextField() !== null,
+      () => this.#activity.isNavigating || findNextField() !== null,
       NEXT_FIELD_TIMEOUT_MS,
     );
     const nextField = findNextField();
     if (!nextField) return;
     moveFocus(nextField);
-    this.chain.watchField(nextField);
+    this.#chain.watchField(nextField);
   }
 }

@@ -5,21 +5,24 @@ export class PageActivity {
   /** True from the start of a delivery until the page has had time to consume its value. */
   isDelivering = false;
   isNavigating = false;
-  private holdCount = 0;
-  private isIdleAwaited = false;
+  #holdCount = 0;
+  #isIdleAwaited = false;
+  readonly #reportIdle: () => void;
 
-  constructor(private readonly reportIdle: () => void) {}
+  constructor(reportIdle: () => void) {
+    this.#reportIdle = reportIdle;
+  }
 
   get isBusy(): boolean {
-    return this.isNavigating || this.holdCount > 0;
+    return this.isNavigating || this.#holdCount > 0;
   }
 
   /** Keeps the page busy until the returned function is called. Call it once. */
   acquireHold(): () => void {
-    this.holdCount += 1;
+    this.#holdCount += 1;
     return () => {
-      this.holdCount -= 1;
-      this.reportIfIdle();
+      this.#holdCount -= 1;
+      this.#reportIfIdle();
     };
   }
 
@@ -30,18 +33,18 @@ export class PageActivity {
   setNavigating(isNavigating: boolean): void {
     this.isNavigating = isNavigating;
     checkPendingWaits();
-    this.reportIfIdle();
+    this.#reportIfIdle();
   }
 
   /** Calls `reportIdle` once, as soon as the page is not busy. */
   requestIdleReport(): void {
-    this.isIdleAwaited = true;
-    this.reportIfIdle();
+    this.#isIdleAwaited = true;
+    this.#reportIfIdle();
   }
 
-  private reportIfIdle(): void {
-    if (!this.isIdleAwaited || this.isBusy) return;
-    this.isIdleAwaited = false;
-    this.reportIdle();
+  #reportIfIdle(): void {
+    if (!this.#isIdleAwaited || this.isBusy) return;
+    this.#isIdleAwaited = false;
+    this.#reportIdle();
   }
 }

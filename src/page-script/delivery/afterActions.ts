@@ -1,27 +1,30 @@
 // Enter, Tab and submit, with the default actions that synthetic events lack.
 import { tabbable } from 'tabbable';
-import { getFieldText, isEditor, isField, isInput, isTextArea } from '../dom/fields';
+import { isConsumed, isEditor, isField, isInput, isTextArea } from '../dom/fields';
 import { getFocusedElement, moveFocus } from '../dom/focus';
 import { runEditingCommand } from '../input/editing';
 import { ENTER_KEY, pressKey, TAB_KEY } from '../input/keyEvents';
 import { DeliveryError } from './DeliveryError';
-import { findForm, isDefaultButtonDisabled, submitForm, submitImplicitly } from './submitForm';
-
-/** Tells whether the page has cleared or replaced `field`, and so has taken its value. */
-export function isConsumed(field: Element): boolean {
-  return !field.isConnected || getFieldText(field) === '';
-}
+import {
+  findForm,
+  isDefaultButtonDisabled,
+  submitForm,
+  submitImplicitly,
+  watchSubmission,
+} from './submitForm';
 
 export function pressEnter(target: HTMLElement): void {
-  pressKey(target, ENTER_KEY, () => {
-    // A key handler that has taken the value without cancelling the key leaves an empty field.
-    // Submitting that, or reporting it as invalid, would be about a different scan.
-    if (!isField(target) || isConsumed(target)) return;
-    if (isInput(target)) submitImplicitly(target);
-    if (getFocusedElement() !== target) return;
-    if (isTextArea(target)) runEditingCommand(target, 'insertLineBreak');
-    if (isEditor(target)) runEditingCommand(target, 'insertParagraph');
-  });
+  watchSubmission(target, (isSubmissionAttempted) =>
+    pressKey(target, ENTER_KEY, () => {
+      // WebKit submits a form even for a synthetic keypress, and a key handler can submit the form
+      // or take the value without cancelling the key. The page must not get the scan twice.
+      if (!isField(target) || isSubmissionAttempted() || isConsumed(target)) return;
+      if (isInput(target)) submitImplicitly(target);
+      if (getFocusedElement() !== target) return;
+      if (isTextArea(target)) runEditingCommand(target, 'insertLineBreak');
+      if (isEditor(target)) runEditingCommand(target, 'insertParagraph');
+    }),
+  );
 }
 
 /** Presses Tab, which moves the focus to `nextField`, or else to the next element in tab order. */
@@ -33,7 +36,7 @@ export function submitOwnerForm(target: HTMLElement): void {
   const form = findForm(target);
   if (!form) throw new DeliveryError('formMissing');
   if (isDefaultButtonDisabled(form)) throw new DeliveryError('submitDisabled');
-  submitForm(form);
+  watchSubmission(target, () => submitForm(form));
 }
 
 function findNextTabbable(element: HTMLElement): HTMLElement | null {

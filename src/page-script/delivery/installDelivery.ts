@@ -16,16 +16,17 @@ export function installDelivery(channel: PageChannel, activity: PageActivity, ch
 
     function sendResult(outcome: DeliveryOutcome, detail?: string): void {
       const { deliveryId } = command;
-      const context = getPageContext(chain);
+      const isBusy = activity.isBusy && (outcome === 'deferred' || command.afterAction !== 'none');
       channel.send({
         type: 'deliveryResult',
         deliveryId,
         outcome,
         detail,
-        context,
+        context: getPageContext(chain),
+        isBusy,
         ...delivery.describeTargets(),
       });
-      if (outcome === 'deferred') activity.requestIdleReport();
+      if (isBusy) activity.requestIdleReport();
     }
 
     try {

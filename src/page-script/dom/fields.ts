@@ -42,6 +42,11 @@ export function getFieldText(field: Element): string {
   return isTextControl(field) || isSelect(field) ? field.value : (field.textContent ?? '');
 }
 
+/** Tells whether the page has cleared or replaced `field`, and so has taken its value. */
+export function isConsumed(field: Element): boolean {
+  return !field.isConnected || getFieldText(field) === '';
+}
+
 /** Returns the name by which a person knows `field`, or an empty string. */
 export function getFieldLabel(field: Element): string {
   const label = (field as HTMLInputElement).labels?.[0];

@@ -10,75 +10,77 @@ const MAX_TEXT_LENGTH = 4097;
 /** Characters that arrived with no long pause between them. Times are event timestamps. */
 export class KeyBurst {
   text = '';
-  private lastTimeMs: number;
-  private readonly intervalsMs: number[] = [];
-  private fastIntervalCount = 0;
-  private hasCommittedText = false;
+  #lastTimeMs: number;
+  readonly #intervalsMs: number[] = [];
+  #fastIntervalCount = 0;
+  #hasCommittedText = false;
+  readonly #settings: KeyboardSettings;
 
   constructor(
     readonly startTimeMs: number,
-    private readonly settings: KeyboardSettings,
+    settings: KeyboardSettings,
   ) {
-    this.lastTimeMs = startTimeMs;
+    this.#settings = settings;
+    this.#lastTimeMs = startTimeMs;
   }
 
   /** True if the median interval is under `maxKeyIntervalMs`. */
   get isFast(): boolean {
     // The lower of two middle values counts, so that one stall does not split three characters.
-    return this.fastIntervalCount > 0 && this.fastIntervalCount * 2 >= this.intervalsMs.length;
+    return this.#fastIntervalCount > 0 && this.#fastIntervalCount * 2 >= this.#intervalsMs.length;
   }
 
   /** True until the intervals show that a person is typing. */
   get canBeScan(): boolean {
-    return this.isFast || this.intervalsMs.length < MIN_SCAN_LENGTH;
+    return this.isFast || this.#intervalsMs.length < MIN_SCAN_LENGTH;
   }
 
   /** The pause that ends the burst. */
   get timeoutMs(): number {
-    return Math.max(MAX_STALL_MS, this.settings.maxKeyIntervalMs * 2);
+    return Math.max(MAX_STALL_MS, this.#settings.maxKeyIntervalMs * 2);
   }
 
   /** Adds one key's character, or the text that an input method committed at once. */
   addText(text: string, timeMs: number): void {
     const characters = [...text.slice(0, MAX_TEXT_LENGTH - this.text.length)];
-    this.hasCommittedText ||= characters.length > 1;
+    this.#hasCommittedText ||= characters.length > 1;
     for (const character of characters) {
-      if (this.text !== '') this.addInterval(timeMs - this.lastTimeMs);
+      if (this.text !== '') this.#addInterval(timeMs - this.#lastTimeMs);
       this.text += character;
-      this.lastTimeMs = timeMs;
+      this.#lastTimeMs = timeMs;
     }
-    this.lastTimeMs = timeMs;
+    this.#lastTimeMs = timeMs;
   }
 
   isContinuedAt(timeMs: number): boolean {
-    return timeMs - this.lastTimeMs <= this.timeoutMs;
+    return timeMs - this.#lastTimeMs <= this.timeoutMs;
   }
 
   /** Tells whether a key at `timeMs` follows at a scanner's speed. */
   isFastKeyAt(timeMs: number): boolean {
-    return timeMs - this.lastTimeMs < this.settings.maxKeyIntervalMs;
+    return timeMs - this.#lastTimeMs < this.#settings.maxKeyIntervalMs;
   }
 
   isScanWithTerminatorAt(timeMs: number): boolean {
     // A word suggestion is committed at once too; only the speed of Enter tells them apart.
-    if (this.hasCommittedText && !this.isFastKeyAt(timeMs)) return false;
+    if (this.#hasCommittedText && !this.isFastKeyAt(timeMs)) return false;
     return this.isFast && this.text.length >= MIN_SCAN_LENGTH;
   }
 
   isScanWithoutTerminator(): boolean {
     const isLongEnough = this.text.length >= MIN_UNTERMINATED_SCAN_LENGTH;
     return (
-      this.settings.terminator === 'none' && this.isFast && isLongEnough && !this.hasCommittedText
+      this.#settings.terminator === 'none' && this.isFast && isLongEnough && !this.#hasCommittedText
     );
   }
 
   getMedianIntervalMs(): number {
-    const intervalsMs = [...this.intervalsMs].sort((left, right) => left - right);
+    const intervalsMs = [...this.#intervalsMs].sort((left, right) => left - right);
     return intervalsMs[(intervalsMs.length - 1) >> 1] ?? 0;
   }
 
-  private addInterval(intervalMs: number): void {
-    this.intervalsMs.push(intervalMs);
-    if (intervalMs < this.settings.maxKeyIntervalMs) this.fastIntervalCount += 1;
+  #addInterval(intervalMs: number): void {
+    this.#intervalsMs.push(intervalMs);
+    if (intervalMs < this.#settings.maxKeyIntervalMs) this.#fastIntervalCount += 1;
   }
 }

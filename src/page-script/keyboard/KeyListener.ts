@@ -16,59 +16,61 @@ export class KeyListener {
   /** True from a keydown until its text is inserted, so that the text is not counted again. */
   isKeyTextPending = false;
   /** The keys whose `keypress` and `keyup` the page must not see, having missed their keydown. */
-  private readonly hiddenKeyCodes = new Set<string>();
-  private altDigits = '';
+  readonly #hiddenKeyCodes = new Set<string>();
+  #altDigits = '';
+  readonly #detector: ScanDetector;
+  readonly #channel: PageChannel;
 
-  constructor(
-    private readonly detector: ScanDetector,
-    private readonly channel: PageChannel,
-  ) {}
+  constructor(detector: ScanDetector, channel: PageChannel) {
+    this.#detector = detector;
+    this.#channel = channel;
+  }
 
   handleKeyDown(event: KeyboardEvent, timeMs: number): void {
-    const meaning = classifyKey(event, this.channel.settings.keyboard.keyLayout);
+    const meaning = classifyKey(event, this.#channel.settings.keyboard.keyLayout);
     this.isKeyTextPending = meaning.kind !== 'neutral';
-    if (event.repeat) return this.handleRepeat(event);
-    this.hiddenKeyCodes.delete(event.code);
+    if (event.repeat) return this.#handleRepeat(event);
+    this.#hiddenKeyCodes.delete(event.code);
 
     switch (meaning.kind) {
       case 'character':
-        return this.handleCharacter(event, meaning.character, timeMs);
+        return this.#handleCharacter(event, meaning.character, timeMs);
       case 'control':
-        return this.handleControlCharacter(event, meaning.character, timeMs);
+        return this.#handleControlCharacter(event, meaning.character, timeMs);
       case 'altDigit':
-        this.altDigits += meaning.digit;
-        if (this.detector.getCandidateAt(timeMs)) this.hideKey(event, true);
+        this.#altDigits += meaning.digit;
+        if (this.#detector.getCandidateAt(timeMs)) this.#hideKey(event, true);
         return;
       case 'enter':
       case 'tab':
-        return this.handleTerminator(event, meaning.kind, timeMs);
+        return this.#handleTerminator(event, meaning.kind, timeMs);
       case 'other':
-        return this.detector.endWithoutTerminator();
+        return this.#detector.endWithoutTerminator();
     }
   }
 
   handleKeyPress(event: KeyboardEvent): void {
-    if (this.hiddenKeyCodes.has(event.code)) event.stopImmediatePropagation();
+    if (this.#hiddenKeyCodes.has(event.code)) event.stopImmediatePropagation();
   }
 
   handleKeyUp(event: KeyboardEvent, timeMs: number): void {
     this.isKeyTextPending = false;
-    if (this.hiddenKeyCodes.delete(event.code)) event.stopImmediatePropagation();
+    if (this.#hiddenKeyCodes.delete(event.code)) event.stopImmediatePropagation();
     if (event.key !== 'Alt') return;
     // A character code is complete when Alt is released. Fewer digits are a shortcut.
-    if (this.altDigits.length >= 3)
-      this.detector.addText(String.fromCharCode(Number(this.altDigits)), timeMs);
-    this.altDigits = '';
+    if (this.#altDigits.length >= 3)
+      this.#detector.addText(String.fromCharCode(Number(this.#altDigits)), timeMs);
+    this.#altDigits = '';
   }
 
   /** A late key-up from a scanner makes the system repeat the key, even the terminator. */
-  private handleRepeat(event: KeyboardEvent): void {
-    if (this.hiddenKeyCodes.has(event.code) && event.key === 'Enter') this.hideKey(event, true);
+  #handleRepeat(event: KeyboardEvent): void {
+    if (this.#hiddenKeyCodes.has(event.code) && event.key === 'Enter') this.#hideKey(event, true);
   }
 
-  private handleCharacter(event: KeyboardEvent, character: string, timeMs: number): void {
-    const isFastKey = this.detector.getCandidateAt(timeMs)?.burst.isFastKeyAt(timeMs) ?? false;
-    const { burst, input, isIsolated } = this.detector.addText(character, timeMs);
+  #handleCharacter(event: KeyboardEvent, character: string, timeMs: number): void {
+    const isFastKey = this.#detector.getCandidateAt(timeMs)?.burst.isFastKeyAt(timeMs) ?? false;
+    const { burst, input, isIsolated } = this.#detector.addText(character, timeMs);
     const target = getEventTarget(event);
     const isField = isTypingTarget(target);
 
@@ -79,43 +81,43 @@ export class KeyListener {
 
     input.withholdKey(event);
     // A person's Space must still press a button or scroll, which a replayed key cannot do.
-    this.hideKey(event, isField || isSelect(target) || isFastKey || burst.isFast);
+    this.#hideKey(event, isField || isSelect(target) || isFastKey || burst.isFast);
   }
 
-  private handleControlCharacter(event: KeyboardEvent, character: string, timeMs: number): void {
+  #handleControlCharacter(event: KeyboardEvent, character: string, timeMs: number): void {
     if (character === '\n' || character === '\r')
-      return this.handleTerminator(event, 'enter', timeMs);
-    if (character === '\t') return this.handleTerminator(event, 'tab', timeMs);
-    if (character === GROUP_SEPARATOR || this.detector.getCandidateAt(timeMs)?.burst.isFast) {
-      this.detector.addText(character, timeMs);
-      this.hideKey(event, true);
+      return this.#handleTerminator(event, 'enter', timeMs);
+    if (character === '\t') return this.#handleTerminator(event, 'tab', timeMs);
+    if (character === GROUP_SEPARATOR || this.#detector.getCandidateAt(timeMs)?.burst.isFast) {
+      this.#detector.addText(character, timeMs);
+      this.#hideKey(event, true);
     } else {
-      this.detector.endWithoutTerminator();
+      this.#detector.endWithoutTerminator();
     }
   }
 
-  private handleTerminator(event: KeyboardEvent, key: 'enter' | 'tab', timeMs: number): void {
-    const { terminator, maxKeyIntervalMs } = this.channel.settings.keyboard;
-    const burst = this.detector.getCandidateAt(timeMs)?.burst;
+  #handleTerminator(event: KeyboardEvent, key: 'enter' | 'tab', timeMs: number): void {
+    const { terminator, maxKeyIntervalMs } = this.#channel.settings.keyboard;
+    const burst = this.#detector.getCandidateAt(timeMs)?.burst;
 
     // The line feed of a CR LF terminator comes as Ctrl+J, or as a second Enter.
     const lineFeedTimeoutMs = event.ctrlKey ? MAX_STALL_MS : maxKeyIntervalMs;
-    if (!burst && key === 'enter' && timeMs - this.detector.lastScanTimeMs < lineFeedTimeoutMs) {
-      return this.hideKey(event, true);
+    if (!burst && key === 'enter' && timeMs - this.#detector.lastScanTimeMs < lineFeedTimeoutMs) {
+      return this.#hideKey(event, true);
     }
 
     if (key === terminator || burst?.isScanWithoutTerminator()) {
-      if (this.detector.endWithTerminator(timeMs)) this.hideKey(event, true);
+      if (this.#detector.endWithTerminator(timeMs)) this.#hideKey(event, true);
     } else if (key === 'tab' && burst?.isFast && burst.isFastKeyAt(timeMs)) {
       // A barcode can hold a tab. Ending the burst here would post only the text after it.
-      this.detector.addText('\t', timeMs);
+      this.#detector.addText('\t', timeMs);
     } else {
-      this.detector.endWithoutTerminator();
+      this.#detector.endWithoutTerminator();
     }
   }
 
-  private hideKey(event: KeyboardEvent, shouldCancel: boolean): void {
-    this.hiddenKeyCodes.add(event.code);
+  #hideKey(event: KeyboardEvent, shouldCancel: boolean): void {
+    this.#hiddenKeyCodes.add(event.code);
     event.stopImmediatePropagation();
     if (shouldCancel) event.preventDefault();
   }

@@ -6,9 +6,11 @@ import { PendingInput } from './PendingInput';
 
 /** A timer that is this late means a blocked page, whose remaining keys may still be queued. */
 const MAX_TIMER_LAG_MS = 50;
+/** A person can roll over two keys at a scanner's speed, but hardly over three. */
+const MIN_ARRIVING_LENGTH = 3;
 
 /** A burst that may turn out to be a scan. */
-export interface Candidate {
+interface Candidate {
   burst: KeyBurst;
   input: PendingInput;
   /** It began while the page was taking a scan, so its keys must stay out of the fields. */
@@ -16,36 +18,41 @@ export interface Candidate {
   restoreChain(): void;
 }
 
-export function getCurrentTimeMs(): number {
+function getCurrentTimeMs(): number {
   return performance.timeOrigin + performance.now();
 }
 
 /** Groups characters into bursts, and reports each burst as a scan or returns it to the page. */
 export class ScanDetector {
   lastScanTimeMs = -Infinity;
-  private listeningSinceMs = getCurrentTimeMs();
-  private candidate: Candidate | null = null;
-  private releaseHold: (() => void) | null = null;
-  private timerId = 0;
+  #listeningSinceMs = getCurrentTimeMs();
+  #candidate: Candidate | null = null;
+  #releaseHold: (() => void) | null = null;
+  #isArriving = false;
+  #timerId = 0;
+  readonly #channel: PageChannel;
+  readonly #activity: PageActivity;
+  readonly #chain: Chain;
 
-  constructor(
-    private readonly channel: PageChannel,
-    private readonly activity: PageActivity,
-    private readonly chain: Chain,
-  ) {}
+  constructor(channel: PageChannel, activity: PageActivity, chain: Chain) {
+    this.#channel = channel;
+    this.#activity = activity;
+    this.#chain = chain;
+  }
 
   /** Returns the candidate that an event at `timeMs` continues. An older one is ended. */
   getCandidateAt(timeMs: number): Candidate | null {
-    if (this.candidate?.burst.isContinuedAt(timeMs) === false) this.endWithoutTerminator();
-    return this.candidate;
+    if (this.#candidate?.burst.isContinuedAt(timeMs) === false) this.endWithoutTerminator();
+    return this.#candidate;
   }
 
   addText(text: string, timeMs: number): Candidate {
-    const candidate = this.getCandidateAt(timeMs) ?? this.startCandidate(timeMs);
+    const candidate = this.getCandidateAt(timeMs) ?? this.#startCandidate(timeMs);
     candidate.burst.addText(text, timeMs);
     // Isolated keys cannot mix with a delivery, and a stream of scans must not hold up its own.
-    this.setHold(candidate.burst.canBeScan && !candidate.isIsolated);
-    this.startTimer(candidate.burst.timeoutMs);
+    this.#setHold(candidate.burst.canBeScan && !candidate.isIsolated);
+    this.#setArriving(candidate.burst.isFast && candidate.burst.text.length >= MIN_ARRIVING_LENGTH);
+    this.#startTimer(candidate.burst.timeoutMs);
     return candidate;
   }
 
@@ -53,66 +60,71 @@ export class ScanDetector {
   endWithTerminator(timeMs: number): boolean {
     const isScan = this.getCandidateAt(timeMs)?.burst.isScanWithTerminatorAt(timeMs) ?? false;
     if (isScan) this.lastScanTimeMs = timeMs;
-    this.endCandidate(isScan);
+    this.#endCandidate(isScan);
     return isScan;
   }
 
   endWithoutTerminator(): void {
-    this.endCandidate(this.candidate?.burst.isScanWithoutTerminator() ?? false);
+    this.#endCandidate(this.#candidate?.burst.isScanWithoutTerminator() ?? false);
   }
 
   /** The document that has the keyboard is unloading, and no one hears the keys that follow. */
   handleUnload(): void {
-    const isScanArriving = this.getCandidateAt(getCurrentTimeMs())?.burst.isFast ?? false;
-    this.listeningSinceMs = getCurrentTimeMs();
-    this.endCandidate(isScanArriving);
+    this.#listeningSinceMs = getCurrentTimeMs();
+    this.#endCandidate(this.#isArriving);
   }
 
-  private startCandidate(timeMs: number): Candidate {
-    this.candidate = {
-      burst: new KeyBurst(timeMs, this.channel.settings.keyboard),
+  #startCandidate(timeMs: number): Candidate {
+    this.#candidate = {
+      burst: new KeyBurst(timeMs, this.#channel.settings.keyboard),
       input: new PendingInput(),
-      isIsolated: this.activity.isDelivering || timeMs - this.lastScanTimeMs <= MAX_STALL_MS,
-      restoreChain: this.chain.createCheckpoint(),
+      isIsolated: this.#activity.isDelivering || timeMs - this.lastScanTimeMs <= MAX_STALL_MS,
+      restoreChain: this.#chain.createCheckpoint(),
     };
-    return this.candidate;
+    return this.#candidate;
   }
 
-  private endCandidate(isScan: boolean): void {
-    const { candidate } = this;
+  #endCandidate(isScan: boolean): void {
+    const candidate = this.#candidate;
     if (!candidate) return;
-    this.candidate = null;
-    clearTimeout(this.timerId);
+    this.#candidate = null;
+    clearTimeout(this.#timerId);
     if (isScan) {
       const { burst } = candidate;
       candidate.input.restoreFields();
       candidate.restoreChain();
-      this.channel.send({
+      this.#channel.send({
         type: 'keyboardScan',
         text: burst.text,
         medianIntervalMs: burst.getMedianIntervalMs(),
-        isIncomplete: burst.startTimeMs - this.listeningSinceMs < MAX_STALL_MS,
+        isIncomplete: burst.startTimeMs - this.#listeningSinceMs < MAX_STALL_MS,
       });
     } else {
       candidate.input.replayKeys();
     }
-    this.setHold(false);
+    this.#setHold(false);
+    this.#setArriving(false);
   }
 
-  private setHold(shouldHold: boolean): void {
+  #setArriving(isArriving: boolean): void {
+    if (isArriving !== this.#isArriving) this.#channel.send({ type: 'keyBurst', isArriving });
+    this.#isArriving = isArriving;
+  }
+
+  #setHold(shouldHold: boolean): void {
     if (shouldHold) {
-      this.releaseHold ??= this.activity.acquireHold();
+      this.#releaseHold ??= this.#activity.acquireHold();
     } else {
-      this.releaseHold?.();
-      this.releaseHold = null;
+      this.#releaseHold?.();
+      this.#releaseHold = null;
     }
   }
 
-  private startTimer(delayMs: number): void {
-    clearTimeout(this.timerId);
+  #startTimer(delayMs: number): void {
+    clearTimeout(this.#timerId);
     const dueTimeMs = performance.now() + delayMs;
-    this.timerId = setTimeout(() => {
-      if (performance.now() - dueTimeMs > MAX_TIMER_LAG_MS) this.startTimer(MAX_TIMER_LAG_MS);
+    this.#timerId = setTimeout(() => {
+      if (performance.now() - dueTimeMs > MAX_TIMER_LAG_MS) this.#startTimer(MAX_TIMER_LAG_MS);
       else this.endWithoutTerminator();
     }, delayMs);
   }

@@ -45,17 +45,17 @@ export function BrowserTab(): ReactElement {
       style={styles.screen}
     >
       {isPicking && <PickerHeader />}
-      <View
-        style={[styles.screen, safeArea, isLocked && hasFailed && styles.failedKiosk]}
-        onTouchStart={() => browser.recordActivity()}
-      >
-        {!isPicking && !isLocked && <BrowserToolbar />}
-        <KioskExit>
+      <KioskExit>
+        <View
+          style={[styles.screen, safeArea, isLocked && hasFailed && styles.failedKiosk]}
+          onTouchStart={() => browser.recordActivity()}
+        >
+          {!isPicking && !isLocked && <BrowserToolbar />}
           {isLocked && <LostReaderBar />}
           <PageArea />
-        </KioskExit>
-        {!isPicking && <ActionBar />}
-      </View>
+          {!isPicking && <ActionBar />}
+        </View>
+      </KioskExit>
       {isPicking && <PickerFooter />}
     </KeyboardAvoidingView>
   );

@@ -85,9 +85,12 @@ export const deliveryMessageSchemas = [
     /** Present once the target is known. */
     isPasswordField: z.boolean().optional(),
     context: pageContextSchema,
+    /** The page takes no delivery until it has sent `idle`. */
+    isBusy: z.boolean(),
   }),
-  /** Follows `deferred` when the page can take the delivery. */
   z.object({ type: z.literal('idle') }),
+  /** Lets the app notice a keyboard scan whose document is replaced before the scan ends. */
+  z.object({ type: z.literal('keyBurst'), isArriving: z.boolean() }),
   z.object({
     type: z.literal('keyboardScan'),
     text: z.string(),

@@ -19,7 +19,14 @@ async function openEditor({
       return { type: 'selectorsChecked', statuses: selectors.map(() => selectorStatus) };
     }
     if (type === 'deliver') {
-      return { type: 'deliveryResult', deliveryId, outcome, fieldLabel: 'SKU', context };
+      return {
+        type: 'deliveryResult',
+        deliveryId,
+        outcome,
+        fieldLabel: 'SKU',
+        context,
+        isBusy: false,
+      };
     }
   };
   const page = hasPage ? connectScriptedPage(app.runtime, PAGE_URL, createReply) : null;
