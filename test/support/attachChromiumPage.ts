@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from 'playwright-core';
 import { PAGE_SCRIPT } from '../../src/core/bridge/pageScript.generated';
 import type { BrowserSession } from '../../src/core/browser/BrowserSession';
 
 const BINDING_NAME = '__postToApp';
+const STOP_POLL_INTERVAL_MS = 20;
+const MAX_STOP_POLL_COUNT = 100;
 
 /** The ways in which a real web view is weaker than the DevTools protocol. */
 export interface BridgeFaults {
@@ -24,6 +27,7 @@ export async function attachChromiumPage(
   const { frameTree } = await devtools.send('Page.getFrameTree');
   const topFrameId = frameTree.frame.id;
   const originsByContextId = new Map<number, string>();
+  let isLoading = false;
 
   // A script for a document that is gone is lost without an error, as on a phone.
   const injectScript = (expression: string) =>
@@ -40,12 +44,14 @@ export async function attachChromiumPage(
   });
   devtools.on('Page.frameStartedLoading', ({ frameId }) => {
     if (frameId !== topFrameId) return;
+    isLoading = true;
     // The caller navigates the page, which after a failure stands for the Retry button.
     if (session.store.getState().failure?.reason === 'loadFailed') session.reload();
     session.handleLoadProgress(0.1);
   });
   devtools.on('Page.frameStoppedLoading', ({ frameId }) => {
     if (frameId !== topFrameId) return;
+    isLoading = false;
     injectScript(PAGE_SCRIPT);
     session.handleLoadProgress(1);
   });
@@ -85,8 +91,13 @@ export async function attachChromiumPage(
 
   return {
     devtools,
-    detach() {
+    async detach() {
       unsubscribe();
+      // Chromium never closes a page that is committing a navigation and has unload listeners.
+      for (let pollCount = 0; isLoading && pollCount < MAX_STOP_POLL_COUNT; pollCount += 1) {
+        devtools.send('Page.stopLoading').catch(() => undefined);
+        await sleep(STOP_POLL_INTERVAL_MS);
+      }
       devtools.removeAllListeners();
     },
   };

@@ -1,8 +1,8 @@
 import type { Browser } from 'playwright-core';
 import { createScanHarness, type ScanHarnessOptions } from './createScanHarness';
-import { expectStableValue } from './expectStableValue';
 import { launchChromium } from './launchChromium';
 import { createConfigurationFile, createScanActions, type ScanFixtureOptions } from './scanFixture';
+import { sendKeys, type KeyInput } from './sendKeys';
 import { startTestSite, type TestSiteOptions } from './startTestSite';
 
 /** Launches Chromium for the test file. Whatever a test opens is closed after it. */
@@ -35,17 +35,25 @@ export function useBrowser() {
     const page = await openPage();
     const harness = await createScanHarness(page, createConfigurationFile(options), options);
     cleanups.push(harness.close);
-    const actions = createScanActions(harness, {
+    const devtools = await page.context().newCDPSession(page);
+    const actions = createScanActions(harness, site, {
       evaluate: (expression) => page.evaluate(expression),
       click: (selector) => page.click(selector),
-      typeText: (text, keyIntervalMs) => page.keyboard.type(text, { delay: keyIntervalMs }),
-      pressKey: (key) => page.keyboard.press(key),
+      typeText: (text, keyIntervalMs) =>
+        keyIntervalMs
+          ? page.keyboard.type(text, { delay: keyIntervalMs })
+          : sendKeys(devtools, text),
     });
     await page.goto(site.origin + (options.path ?? '/receiving'));
     await actions.waitUntilConnected();
-    const expectSubmissions = (expected: object[]) =>
-      expectStableValue(() => site.submissions, expected);
-    return { ...actions, page, site, harness, expectSubmissions };
+    return {
+      ...actions,
+      page,
+      site,
+      harness,
+      devtools,
+      sendKeys: (...inputs: KeyInput[]) => sendKeys(devtools, ...inputs),
+    };
   }
 
   return { openPage, startSite, openScanPage };

@@ -27,7 +27,7 @@ export async function createScanHarness(
   return {
     ...testRuntime,
     async close() {
-      detach();
+      await detach();
       await testRuntime.runtime.close();
     },
   };

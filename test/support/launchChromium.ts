@@ -10,7 +10,7 @@ const HOST_RESOLVER_RULES =
 
 /** Launches the executable named by `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
 export function launchChromium(): Promise<Browser> {
-  const candidates = (process.env.PATH ?? '')
+  const candidates = String(process.env.PATH)
     .split(delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);

@@ -46,3 +46,5 @@ export async function startTestSite({
     close: () => server.close().closeAllConnections(),
   };
 }
+
+export type TestSite = Awaited<ReturnType<typeof startTestSite>>;
