@@ -34,6 +34,15 @@ describe('tabs', () => {
     expect(getPageViewRecord()).toBe(initialRecord);
   });
 
+  test('hides the tab bar in the rule editor on a phone only', async () => {
+    const app = await renderApp({ tab: 'Rules' });
+
+    await app.user.press(screen.getAllByRole('button', { name: 'New rule' })[0]);
+    expect(screen.queryByRole('tab')).toBeNull();
+    await app.resizeWindow('tablet');
+    expect(screen.getByRole('tab', { name: 'Rules' })).toBeSelected();
+  });
+
   test('suspends delivery only while another tab is showing', async () => {
     const app = await renderApp(WITH_PAGE);
     const setSuspended = jest.spyOn(app.runtime.bridge, 'setSuspended');

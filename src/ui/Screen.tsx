@@ -86,6 +86,8 @@ export function DetailScreen({
   const route = useRoute();
   const { selectedRoute } = useListDetail();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  // A visible tab bar applies the bottom inset itself.
+  const bottomInset = tabBarHeight === 0 ? insets.bottom : 0;
   const [footerHeight, setFooterHeight] = useState(0);
   const hasBackButton = selectedRoute?.key !== route.key;
   return (
@@ -124,7 +126,10 @@ export function DetailScreen({
         <View style={[styles.column, styles.fill]}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: tabBarHeight }} style={styles.footerBar}>
+        <KeyboardStickyView
+          offset={{ opened: tabBarHeight + bottomInset }}
+          style={[styles.footerBar, { paddingBottom: bottomInset }]}
+        >
           <View
             style={[styles.column, styles.footer]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
