@@ -119,5 +119,8 @@ test('reports the scan in flight and the scans behind it when the renderer dies'
 
   devtools.send('Page.crash').catch(() => undefined);
 
-  await expectLog('errorText', ['Delivery not confirmed', 'No page is open']);
+  await expectLog('errorText', [
+    'Delivery not confirmed',
+    'No page is open. Open one and scan again.',
+  ]);
 });

@@ -60,7 +60,7 @@ test('reports a value that a React input puts back to its old one', async () => 
 
   sendLines('ABC');
 
-  await expectLog('errorText', ['The page refused the value']);
+  await expectLog('errorText', ['The page refused the value. Try typing it.']);
 });
 
 test('restores React state after a keyboard scan passed through its input', async () => {

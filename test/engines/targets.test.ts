@@ -89,7 +89,10 @@ test('reports an invalid selector and delivers the next scan', async () => {
 
   sendLines('A1', 'B2');
 
-  await expectLog('errorText', ['The rule’s selector isn’t valid: #123', null]);
+  await expectLog('errorText', [
+    'The rule’s selector isn’t valid: #123. Ask your administrator.',
+    null,
+  ]);
 });
 
 test('matches rules against a client-side route', async () => {

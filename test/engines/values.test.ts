@@ -34,14 +34,20 @@ test('posts quotes and markup as text', async () => {
 });
 
 test.each([
-  ['<input id="field" value="5" disabled>', 'The field is disabled'],
-  ['<input id="field" value="5" readonly>', 'The field is read-only'],
-  ['<input id="field" value="5" maxlength="4">', 'Too long: the field holds 4 characters'],
-  ['<input id="field" value="5" type="number">', 'The field takes only a number'],
-  ['<input id="field" value="2027-01-05" type="date">', 'The field takes only a date or time'],
+  ['<input id="field" value="5" disabled>', 'The field is disabled. Scan again when it’s ready.'],
+  ['<input id="field" value="5" readonly>', 'The field is read-only. Check the page.'],
+  [
+    '<input id="field" value="5" maxlength="4">',
+    'Too long: the field holds 4 characters. Check the code.',
+  ],
+  ['<input id="field" value="5" type="number">', 'The field takes only a number. Check the code.'],
+  [
+    '<input id="field" value="2027-01-05" type="date">',
+    'The field takes only a date or time. Check the code.',
+  ],
   [
     '<select id="field"><option>5</option><option disabled>SKU-1</option></select>',
-    'The list has no such option',
+    'The list has no such option. Choose one by hand.',
   ],
 ])('refuses a value and leaves %s unchanged', async (html, errorText) => {
   const { evaluate, sendLines, expectLog, expectResult } = await openScanPage({ html, rules });

@@ -85,7 +85,7 @@ describe('with a GS1 rule set to nextRule', () => {
   test('does not pass on a wrong check digit', () => {
     expect(matchRule(rules, { ...scan, value: ']d20112312312312334' })).toMatchObject({
       kind: 'rejected',
-      errorText: 'Wrong check digit in GS1 barcode',
+      errorText: 'Wrong check digit in GS1 barcode. Scan again.',
     });
   });
 });

@@ -47,7 +47,7 @@ test.each([
 test.each(['280230', '281301', '280000', '28011A'])('refuses the date %s', (date) => {
   expect(extractWithTarget('17', `${GTIN}(17)${date}`)).toEqual({
     kind: 'invalid',
-    errorText: 'Expiry date in GS1 barcode isn’t valid',
+    errorText: 'Expiry date in GS1 barcode isn’t valid. Check the label.',
   });
 });
 

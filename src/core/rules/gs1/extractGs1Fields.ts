@@ -12,7 +12,8 @@ const CURRENCY_CODE_LENGTH = 3;
 /** Maps the key to `rule.selector`, then each element to its target. Absent ones are left out. */
 export function extractGs1Fields(rule: Rule, value: string): Extraction {
   const result = parseGs1(value);
-  if (result.kind === 'notGs1') return { kind: 'mismatch', errorText: 'Not a GS1 barcode' };
+  if (result.kind === 'notGs1')
+    return { kind: 'mismatch', errorText: 'Not a GS1 barcode. Scan another code on the label.' };
   if (result.kind === 'invalid') return result;
 
   const { elements } = result;
@@ -24,11 +25,17 @@ export function extractGs1Fields(rule: Rule, value: string): Extraction {
     if (!element) continue;
     const content = formatElement(element);
     if (!content)
-      return { kind: 'invalid', errorText: `${getAiName(ai)} in GS1 barcode isn’t valid` };
+      return {
+        kind: 'invalid',
+        errorText: `${getAiName(ai)} in GS1 barcode isn’t valid. Check the label.`,
+      };
     fields.push({ selector, ...content });
   }
   if (fields.length > 0) return { kind: 'extracted', fields };
-  return { kind: 'mismatch', errorText: 'GS1 barcode holds none of the rule’s fields' };
+  return {
+    kind: 'mismatch',
+    errorText: 'GS1 barcode holds none of the rule’s fields. Scan another code on the label.',
+  };
 }
 
 function findElement(elements: Gs1Element[], ai: string): Gs1Element | undefined {

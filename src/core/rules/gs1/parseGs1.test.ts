@@ -52,7 +52,7 @@ test.each([
   '(01)12312312312333(414)0614141123453',
   'https://example.com/01/12312312312334',
 ])('reports the wrong check digit in %j', (value) => {
-  expect(formatResult(value)).toBe('Wrong check digit in GS1 barcode');
+  expect(formatResult(value)).toBe('Wrong check digit in GS1 barcode. Scan again.');
 });
 
 test.each([
@@ -63,7 +63,7 @@ test.each([
   'https://example.com/01/123123123123339',
   'https://example.com/01/12312312312333/10/%zz',
 ])('reports %j as damaged', (value) => {
-  expect(formatResult(value)).toBe('Incomplete or damaged GS1 barcode');
+  expect(formatResult(value)).toBe('Incomplete or damaged GS1 barcode. Scan again.');
 });
 
 test('reports a lot that ran into the following elements', () => {

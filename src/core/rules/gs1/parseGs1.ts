@@ -12,8 +12,8 @@ const LEADING_KEY = /^(00\d{18}|0[12]\d{14})/;
 const SHORT_TEXT_AIS = ['10', '21', '22'];
 const MAX_SHORT_TEXT_LENGTH = 20;
 
-const WRONG_CHECK_DIGIT_TEXT = 'Wrong check digit in GS1 barcode';
-const MALFORMED_TEXT = 'Incomplete or damaged GS1 barcode';
+const WRONG_CHECK_DIGIT_TEXT = 'Wrong check digit in GS1 barcode. Scan again.';
+const MALFORMED_TEXT = 'Incomplete or damaged GS1 barcode. Scan again.';
 const MISSING_SEPARATOR_TEXT = 'Separator missing in GS1 barcode. Set the scanner to send GS.';
 
 export type Gs1Element = ParsedElement;
