@@ -81,9 +81,20 @@ function connectWindow(view: FrameWindow, delegate: PageViewDelegate): void {
     else if (!event.destination.sameDocument && !event.downloadRequest)
       delegate.handleLoadProgress(0.5);
   });
+  view.addEventListener('pointerdown', (event) => forwardTouch(view, event), true);
   Object.assign(view, { ReactNativeWebView: { postMessage } });
   view.eval(PAGE_SCRIPT);
   reportUrl();
+}
+
+/** A native web view reports each touch to its ancestors, which count the taps that exit kiosk mode. */
+function forwardTouch({ frameElement }: FrameWindow, { clientX, clientY }: PointerEvent): void {
+  if (!frameElement) return;
+  const { left, top } = frameElement.getBoundingClientRect();
+  const position = { pageX: left + clientX, pageY: top + clientY };
+  // react-native-web's responder system listens on the document and expects a complete gesture.
+  document.body.addEventListener('touchstart', (event) => event.stopPropagation(), { once: true });
+  frameElement.dispatchEvent(Object.assign(new Event('touchstart', { bubbles: true }), position));
 }
 
 const styles = StyleSheet.create({ container: { flex: 1 }, banner: { padding: SPACING.md } });
