@@ -2,6 +2,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactElement } from 'react';
 import { createListDetailNavigator } from '../../ui/createListDetailNavigator';
 import { EmptyState } from '../../ui/EmptyState';
+import { MeasurementScreen } from '../settings/MeasurementScreen';
 import { AddDeviceSheet } from './add/AddDeviceSheet';
 import { DeviceDetailScreen } from './detail/DeviceDetailScreen';
 import { DevicesScreen } from './list/DevicesScreen';
@@ -39,6 +40,7 @@ export function DevicesTab(): ReactElement {
         }
       >
         <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+        <Stack.Screen name="Measurement" component={MeasurementScreen} />
       </Stack.Navigator>
       {isAdding && (
         <AddDeviceSheet onClose={() => setIsAdding(false)} onDeviceAdded={handleDeviceAdded} />

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import {
   measurementSchema,
   type MeasurementSettings,
@@ -29,10 +30,11 @@ const COMMON_STEPS: Record<Unit, readonly [string, ...string[]]> = {
 
 export function MeasurementScreen(): ReactElement {
   const { configuration } = useRuntime();
-  const { measurement } = configuration.store.getState();
+  const measurement = useStore(configuration.store, (state) => state.measurement);
   const form = useForm({
     resolver: zodResolver(measurementSchema),
-    defaultValues: measurement,
+    // This screen can be open in both the Devices tab and the Settings tab.
+    values: measurement,
     mode: 'onTouched',
   });
   const { field: unitField } = useController({ control: form.control, name: 'unit' });

@@ -16,6 +16,7 @@ import {
 import type { DeviceEdit } from '../form/DeviceFormSheet';
 import { useUpdateDevice } from '../useUpdateDevice';
 import { isBluetoothReader, isStreamDevice } from './deviceTraits';
+import { MeasurementRow } from './MeasurementRow';
 
 /** The built-in chip delivers a UID or an NDEF message, which no other parser takes. */
 const NFC_PARSERS: Device['parser'][] = ['rawLine', 'hexUid', 'ndefText'];
@@ -103,6 +104,7 @@ export function SetupSection({ device, onEdit, onChooseReader }: SetupSectionPro
         value={parser}
         onChange={(value) => updateDevice({ parser: value })}
       />
+      {parser === 'distance' && <MeasurementRow />}
       {parser === 'weight' && (
         <SelectRow
           title="Weight unit"

@@ -28,7 +28,7 @@ export const PARSER_OPTIONS: Options<'parser'> = [
   { value: 'rawLine', label: 'Raw line', description: 'Exactly what the reader sends' },
   { value: 'hexUid', label: 'Hex UID', description: 'Card and tag IDs, such as 04A1B2' },
   { value: 'ndefText', label: 'NDEF text', description: 'The text or link on an NFC tag' },
-  { value: 'distance', label: 'Distance', description: 'Converted and rounded as in Settings' },
+  { value: 'distance', label: 'Distance', description: 'Converted to your unit and rounded' },
   { value: 'weight', label: 'Weight', description: 'Stable weights from a scale' },
   { value: 'number', label: 'Number', description: 'Calipers and sensors' },
   { value: 'epc', label: 'EPC', description: 'The GS1 product code in an RFID tag' },

@@ -47,7 +47,7 @@ export function DevicesScreen({
             <DeviceCard
               key={device.id}
               device={device}
-              isSelected={selectedRoute?.params.deviceId === device.id}
+              isSelected={selectedRoute?.params?.deviceId === device.id}
               onPress={() => openDetail('DeviceDetail', { deviceId: device.id })}
             />
           ))}
