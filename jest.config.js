@@ -69,6 +69,13 @@ module.exports = {
       testMatch: ['<rootDir>/test/engines/**/*.test.ts'],
       globals: { BROWSER_ENGINE: 'webkit' },
     },
+    {
+      ...nodeProject,
+      displayName: 'journeys',
+      testMatch: ['<rootDir>/test/journeys/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/journeys/support/startServer.ts',
+      globalTeardown: '<rootDir>/test/journeys/support/stopServer.ts',
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
     { ...nodeProject, displayName: 'ser2net', testMatch: ['<rootDir>/test/ser2net/**/*.test.ts'] },

@@ -1,4 +1,4 @@
-import { isPreviewServerRunning, PREVIEW_URL, startPreviewServer } from './startPreviewServer';
+import { getPreviewUrl, isPreviewServerRunning, startPreviewServer } from './startPreviewServer';
 import { LOOPBACK_HOST } from './tcp-adapter/ports';
 import { startTcpAdapter } from './tcp-adapter/startTcpAdapter';
 
@@ -14,7 +14,7 @@ async function tryStartingTcpAdapter(): Promise<string> {
 
 async function startDevServers(): Promise<void> {
   if (await isPreviewServerRunning()) {
-    throw new Error(`A dev server already runs at ${PREVIEW_URL}; set PORT to start another`);
+    throw new Error(`A dev server already runs at ${getPreviewUrl()}; set PORT to start another`);
   }
   const adapterStatus = await tryStartingTcpAdapter();
   const server = await startPreviewServer('inherit');
@@ -22,7 +22,7 @@ async function startDevServers(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM'] as const)
     process.on(signal, () => server.kill(signal));
 
-  console.log(`\nPreview:      ${PREVIEW_URL}\nTCP adapter:  ${adapterStatus}\n`);
+  console.log(`\nPreview:      ${getPreviewUrl()}\nTCP adapter:  ${adapterStatus}\n`);
 }
 
 startDevServers().catch((error: Error) => {

@@ -14,22 +14,28 @@ const VENDOR_FILES = [
   '../assets/fonts/JetBrainsMono-Medium-NoLigatures.ttf',
 ];
 
-export const PREVIEW_PORT = Number(process.env.PORT ?? DEFAULT_PORT);
-export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+function getPreviewPort(): number {
+  return Number(process.env.PORT ?? DEFAULT_PORT);
+}
+
+export function getPreviewUrl(): string {
+  return `http://localhost:${getPreviewPort()}`;
+}
 
 export async function isPreviewServerRunning(): Promise<boolean> {
-  const response = await fetch(`${PREVIEW_URL}/status`).catch(() => null);
+  const response = await fetch(`${getPreviewUrl()}/status`).catch(() => null);
   return (await response?.text()) === 'packager-status:running';
 }
 
 /** Starts Expo's dev server for the dev entry, and resolves once it answers. */
 export async function startPreviewServer(stdio: 'inherit' | 'ignore'): Promise<ChildProcess> {
   copyVendorFiles();
-  const expoArguments = ['start', __dirname, '--go', '--port', String(PREVIEW_PORT)];
+  const expoArguments = ['start', __dirname, '--go', '--port', String(getPreviewPort())];
   const server = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     stdio,
     env: {
       ...process.env,
+      NODE_ENV: 'development',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
@@ -38,7 +44,7 @@ export async function startPreviewServer(stdio: 'inherit' | 'ignore'): Promise<C
   while (!(await isPreviewServerRunning())) {
     if (server.exitCode !== null || server.signalCode !== null) {
       throw new Error(
-        `expo start exited before it listened on port ${PREVIEW_PORT}; set PORT to use another`,
+        `expo start exited before it listened on port ${getPreviewPort()}; set PORT to use another`,
       );
     }
     await sleep(STATUS_POLL_INTERVAL_MS);

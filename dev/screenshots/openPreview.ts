@@ -1,6 +1,6 @@
 import type { Browser, BrowserContext, Page } from 'playwright-core';
 import type { PreviewOptions } from '../DevSession';
-import { PREVIEW_URL } from '../startPreviewServer';
+import { getPreviewUrl } from '../startPreviewServer';
 import { DEMO_ORIGIN } from './ScreenshotState';
 
 const LOAD_TIMEOUT_MS = 300_000;
@@ -85,7 +85,7 @@ async function routeRequests(context: BrowserContext): Promise<void> {
 }
 
 async function fetchFromDevServer(path: string): Promise<CachedResponse> {
-  const response = await fetch(PREVIEW_URL + path);
+  const response = await fetch(getPreviewUrl() + path);
   const body = Buffer.from(await response.arrayBuffer());
   if (response.status >= 500) console.error(`  ${path.split('?')[0]}: ${body.subarray(0, 1000)}`);
   return {

@@ -1,19 +1,11 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { findFreePort } from './findFreePort';
 import type { PageDriver } from './scanFixture';
 
 const START_ATTEMPT_COUNT = 100;
 const WEBDRIVER_KEYS: Record<string, string> = { '\n': '\uE006', '\t': '\uE004' };
-
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 async function sendRequest(method: string, url: string, body?: object) {
   const response = await fetch(url, { method, body: body && JSON.stringify(body) });
