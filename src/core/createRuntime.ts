@@ -78,7 +78,15 @@ export async function createRuntime(services: CoreServices): Promise<Runtime> {
   });
   const feedback = new ScanFeedback({ configuration, feedbackPlayer, clock, scheduler });
   const bridge = new PageBridge({ clock, generateId });
-  const browser = new BrowserSession({ bridge, configuration, kiosk, printer, systemLinks, clock });
+  const browser = new BrowserSession({
+    bridge,
+    configuration,
+    kiosk,
+    printer,
+    systemLinks,
+    appLifecycle,
+    clock,
+  });
 
   const scanning = new ScanPipeline({
     bridge,

@@ -40,6 +40,11 @@ export class FakeClock implements Clock {
     this.monotonicTimeMs = endTimeMs;
   }
 
+  /** Advances both clocks and runs no timer, as Android does behind another activity. */
+  advanceWithoutTimersByMs(durationMs: number): void {
+    this.monotonicTimeMs += durationMs;
+  }
+
   /** Like `advanceByMs`, but lets promises settle before and after each timer. */
   async advanceByMsAsync(durationMs: number): Promise<void> {
     const endTimeMs = this.monotonicTimeMs + durationMs;
@@ -52,7 +57,7 @@ export class FakeClock implements Clock {
     const [timer] = [...this.timers].sort((left, right) => left.dueTimeMs - right.dueTimeMs);
     if (!timer || timer.dueTimeMs > endTimeMs) return false;
     this.timers.delete(timer);
-    this.monotonicTimeMs = timer.dueTimeMs;
+    this.monotonicTimeMs = Math.max(this.monotonicTimeMs, timer.dueTimeMs);
     timer.callback();
     return true;
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
 import { FakePrinter } from '../../dev/fakes/FakePrinter';
 import { FakeScreenWakeLock } from '../../dev/fakes/FakeScreenWakeLock';
 import { FakeSecureStore } from '../../dev/fakes/FakeSecureStore';
@@ -25,7 +26,16 @@ export async function createTestBrowserSession(profile: object = {}) {
   const bridge = new PageBridge({ clock, generateId: randomUUID });
   const systemLinks = new FakeSystemLinks();
   const printer = new FakePrinter();
-  const browser = new BrowserSession({ bridge, configuration, kiosk, printer, systemLinks, clock });
+  const appLifecycle = new FakeAppLifecycle();
+  const browser = new BrowserSession({
+    bridge,
+    configuration,
+    kiosk,
+    printer,
+    systemLinks,
+    appLifecycle,
+    clock,
+  });
 
   const notices: BrowserNotice[] = [];
   browser.subscribeToNotices((notice) => notices.push(notice));
@@ -40,6 +50,7 @@ export async function createTestBrowserSession(profile: object = {}) {
   browser.attachView(view);
 
   return {
+    appLifecycle,
     browser,
     bridge,
     clock,

@@ -178,6 +178,15 @@ describe('native focus', () => {
     expect(view.requestFocus).toHaveBeenCalledTimes(1);
   });
 
+  test('is requested when the app returns to the foreground', async () => {
+    const { appLifecycle, view } = await openStartPage();
+    appLifecycle.setForeground(false);
+
+    appLifecycle.setForeground(true);
+
+    expect(view.requestFocus).toHaveBeenCalledTimes(1);
+  });
+
   test('is not taken from the address bar', async () => {
     const { browser, finishLoad, view } = await openStartPage();
     browser.setEditingAddress(true);
@@ -194,4 +203,14 @@ test('says so when there is no page to print', async () => {
   await browser.printPage();
 
   expect(notices).toMatchObject([{ title: 'Can’t print this page' }]);
+});
+
+test('suspends delivery while the app is in the background', async () => {
+  const { appLifecycle, bridge } = await openStartPage();
+
+  appLifecycle.setForeground(false);
+  expect(bridge.isSuspended).toBe(true);
+
+  appLifecycle.setForeground(true);
+  expect(bridge.isSuspended).toBe(false);
 });

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { PageBridge } from '../bridge/PageBridge';
 import type { Clock } from '../common/Clock';
-import type { Printer, SystemLinks } from '../common/systemServices';
+import type { AppLifecycle, Printer, SystemLinks } from '../common/systemServices';
 import type { Unsubscribe } from '../common/Unsubscribe';
 import type { ConfigurationStore } from '../configuration/ConfigurationStore';
 import type { KioskController } from '../kiosk/KioskController';
@@ -28,6 +28,7 @@ interface BrowserSessionOptions {
   kiosk: KioskController;
   printer: Printer;
   systemLinks: SystemLinks;
+  appLifecycle: AppLifecycle;
   clock: Clock;
 }
 
@@ -42,9 +43,11 @@ export class BrowserSession implements PageViewDelegate {
   private readonly subscriptions: Unsubscribe[];
   private readonly noticeListeners = new Set<(notice: BrowserNotice) => void>();
   private isShowing = true;
+  /** Behind another activity, Android holds injected scripts and timers until the app returns. */
+  private isForeground = true;
 
   constructor(private readonly options: BrowserSessionOptions) {
-    const { bridge, configuration, kiosk, printer, systemLinks, clock } = options;
+    const { bridge, configuration, kiosk, printer, systemLinks, appLifecycle, clock } = options;
     const showNotice = (notice: BrowserNotice): void =>
       this.noticeListeners.forEach((listener) => listener(notice));
 
@@ -72,6 +75,10 @@ export class BrowserSession implements PageViewDelegate {
       bridge.subscribe('printRequested', () => this.handlePrintRequest()),
       bridge.subscribe('formSubmissionRequested', ({ url }) => this.handleFormSubmission(url)),
       configuration.store.subscribe(() => this.applySettings()),
+      appLifecycle.subscribeToForeground((isForeground) => {
+        this.isForeground = isForeground;
+        this.updateInputRouting();
+      }),
       kiosk.store.subscribe((state, previousState) => {
         if (state.isLocked !== previousState.isLocked) this.handleLockChange();
         if (state.isExitPromptOpen !== previousState.isExitPromptOpen) this.updateInputRouting();
@@ -189,7 +196,8 @@ export class BrowserSession implements PageViewDelegate {
 
   private canReceiveScans(): boolean {
     const { isExitPromptOpen } = this.options.kiosk.store.getState();
-    return this.isShowing && !isExitPromptOpen && this.store.getState().failure === null;
+    const isCovered = isExitPromptOpen || this.store.getState().failure !== null;
+    return this.isForeground && this.isShowing && !isCovered;
   }
 
   private updateInputRouting(): void {

@@ -217,3 +217,13 @@ test('leaves no timer after dispose', async () => {
 
   expect(clock.pendingTimerCount).toBe(0);
 });
+
+test('sounds each failure while timers are stopped', async () => {
+  const { clock, player, feedback, reportScan } = await createFeedback();
+  reportScan('noTarget', 'A');
+  clock.advanceWithoutTimersByMs(SIGNAL_DURATIONS_MS.failed + 1);
+
+  feedback.reportResult(createTestScanResult('B', { status: 'noTarget' }));
+
+  expect(player.sounds).toEqual(['failed', 'failed']);
+});

@@ -20,12 +20,15 @@ interface SignalThrottleOptions {
  */
 export class SignalThrottle {
   private activeSignal: FeedbackSignal | null = null;
+  private activeEndTimeMs = 0;
   private pendingSignal: FeedbackSignal | null = null;
   private cancelTimer: CancelTimer | null = null;
 
   constructor(private readonly options: SignalThrottleOptions) {}
 
   requestSignal(signal: FeedbackSignal): void {
+    // Android stops timers behind another activity, where the sound is the only feedback.
+    if (this.options.clock.getMonotonicTimeMs() > this.activeEndTimeMs) this.endSignal();
     if (!this.activeSignal || hasHigherPriority(signal, this.activeSignal)) {
       this.startSignal(signal);
     } else if (!this.pendingSignal || hasHigherPriority(signal, this.pendingSignal)) {
@@ -39,12 +42,17 @@ export class SignalThrottle {
 
   private startSignal(signal: FeedbackSignal): void {
     this.activeSignal = signal;
+    this.activeEndTimeMs = this.options.clock.getMonotonicTimeMs() + SIGNAL_DURATIONS_MS[signal];
     this.pendingSignal = null;
     this.cancelTimer?.();
-    this.cancelTimer = this.options.clock.startTimer(SIGNAL_DURATIONS_MS[signal], () => {
-      this.activeSignal = null;
-      if (this.pendingSignal) this.startSignal(this.pendingSignal);
-    });
+    this.cancelTimer = this.options.clock.startTimer(SIGNAL_DURATIONS_MS[signal], () =>
+      this.endSignal(),
+    );
     this.options.playSignal(signal);
+  }
+
+  private endSignal(): void {
+    this.activeSignal = null;
+    if (this.pendingSignal) this.startSignal(this.pendingSignal);
   }
 }

@@ -1,5 +1,5 @@
 import { createTestDecoder } from '../../../../test/support/createTestDecoder';
-import { IDLE_TIMEOUT_MS } from './idleTimeout';
+import { IDLE_TIMEOUT_MS, MAX_CHUNK_INTERVAL_MS } from './idleTimeout';
 
 test('joins chunks until the device pauses', () => {
   const { sendText, clock, listOutcomes } = createTestDecoder({ protocol: 'idleTimeout' });
@@ -25,4 +25,15 @@ test('discards an incomplete frame on dispose', () => {
   decoder.dispose();
   clock.advanceByMs(IDLE_TIMEOUT_MS);
   expect(readings).toEqual([]);
+});
+
+test('does not join two readings into one value while timers are stopped', () => {
+  const { sendText, clock, readings } = createTestDecoder({ protocol: 'idleTimeout' });
+  sendText('A1');
+  clock.advanceWithoutTimersByMs(MAX_CHUNK_INTERVAL_MS + 1);
+  sendText('B2');
+  clock.advanceByMs(IDLE_TIMEOUT_MS);
+  sendText('C3');
+  clock.advanceByMs(IDLE_TIMEOUT_MS);
+  expect(readings).toMatchObject([{ kind: 'error' }, { kind: 'value', parsedValue: 'C3' }]);
 });
