@@ -21,6 +21,8 @@ export interface TcpTransportOptions {
   tcpModule: TcpModule;
   /** Matches the error that this system gives an app without access to the local network. */
   localNetworkDeniedPattern: RegExp;
+  /** For a module that misses the loss of a socket's network. Listens until `signal` aborts. */
+  watchNetwork?(onChange: () => void, signal: AbortSignal): void;
 }
 
 export class TcpTransport implements Transport {
@@ -36,6 +38,7 @@ export class TcpTransport implements Transport {
         if (phase === 'closed') return;
         phase = 'open';
         socket.setKeepAlive(true);
+        this.options.watchNetwork?.(() => handleEnd(), signal);
         resolve({
           async write(bytes) {
             // On Android, a write to a closed socket throws in native code and ends the app.
