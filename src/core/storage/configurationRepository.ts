@@ -1,7 +1,7 @@
 import { inArray, sql } from 'drizzle-orm';
 import type { Configuration } from '../configuration/Configuration';
 import type { Database, QueryBuilder } from './Database';
-import { splitIntoBatches } from './splitIntoBatches';
+import { selectRows, selectValues } from './jsonParameters';
 import { devicesTable, lastReadsTable, rulesTable, settingsTable } from './tables';
 
 const SETTINGS_ROW_ID = 1;
@@ -60,40 +60,37 @@ async function saveSettings(query: QueryBuilder, change: ConfigurationChange): P
 
 async function saveDevices(query: QueryBuilder, change: ConfigurationChange): Promise<void> {
   const { previous, next } = change;
-  for (const ids of splitIntoBatches(listRemovedIds(previous.devices, next.devices))) {
-    await query.delete(devicesTable).where(inArray(devicesTable.id, ids));
-    await query.delete(lastReadsTable).where(inArray(lastReadsTable.deviceId, ids));
-  }
-  for (const rows of splitIntoBatches(listChangedRows(previous.devices, next.devices))) {
-    await query
-      .insert(devicesTable)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: devicesTable.id,
-        set: { order: sql`excluded.sort_order`, record: sql`excluded.record` },
-      });
-  }
+  if (next.devices === previous.devices) return;
+  const removedIds = selectValues(listRemovedIds(previous.devices, next.devices));
+  await query.delete(devicesTable).where(inArray(devicesTable.id, removedIds));
+  await query.delete(lastReadsTable).where(inArray(lastReadsTable.deviceId, removedIds));
+  await query
+    .insert(devicesTable)
+    .select(selectRows(devicesTable, listChangedRows(previous.devices, next.devices)))
+    .onConflictDoUpdate({
+      target: devicesTable.id,
+      set: { order: sql`excluded.sort_order`, record: sql`excluded.record` },
+    });
 }
 
 async function saveRules(query: QueryBuilder, change: ConfigurationChange): Promise<void> {
   const { previous, next, updatedAt } = change;
-  for (const ids of splitIntoBatches(listRemovedIds(previous.rules, next.rules))) {
-    await query.delete(rulesTable).where(inArray(rulesTable.id, ids));
-  }
-  for (const rows of splitIntoBatches(listChangedRows(previous.rules, next.rules))) {
-    await query
-      .insert(rulesTable)
-      .values(rows.map((row) => ({ ...row, updatedAt })))
-      .onConflictDoUpdate({
-        target: rulesTable.id,
-        set: {
-          order: sql`excluded.sort_order`,
-          record: sql`excluded.record`,
-          // A rule that only moved keeps its time.
-          updatedAt: sql`iif(record = excluded.record, updated_at, excluded.updated_at)`,
-        },
-      });
-  }
+  if (next.rules === previous.rules) return;
+  const removedIds = selectValues(listRemovedIds(previous.rules, next.rules));
+  const rows = listChangedRows(previous.rules, next.rules).map((row) => ({ ...row, updatedAt }));
+  await query.delete(rulesTable).where(inArray(rulesTable.id, removedIds));
+  await query
+    .insert(rulesTable)
+    .select(selectRows(rulesTable, rows))
+    .onConflictDoUpdate({
+      target: rulesTable.id,
+      set: {
+        order: sql`excluded.sort_order`,
+        record: sql`excluded.record`,
+        // A rule that only moved keeps its time.
+        updatedAt: sql`iif(record = excluded.record, updated_at, excluded.updated_at)`,
+      },
+    });
 }
 
 function listRemovedIds(
