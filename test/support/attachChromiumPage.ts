@@ -1,3 +1,4 @@
+import type { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from 'playwright-core';
 import { PAGE_SCRIPT } from '../../src/core/bridge/pageScript.generated';
@@ -98,7 +99,8 @@ export async function attachChromiumPage(
         devtools.send('Page.stopLoading').catch(() => undefined);
         await sleep(STOP_POLL_INTERVAL_MS);
       }
-      devtools.removeAllListeners();
+      // Playwright's types omit this method of its event emitter.
+      (devtools as typeof devtools & EventEmitter).removeAllListeners();
     },
   };
 }

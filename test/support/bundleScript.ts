@@ -16,5 +16,5 @@ export function bundleScript(source: string) {
     },
   });
   // A library can hold "<!--" or "<script", which would derail the parser of an inline script.
-  return `<script src="data:text/javascript;base64,${Buffer.from(outputFiles[0].contents).toString('base64')}"></script>`;
+  return `<script src="data:text/javascript;base64,${Buffer.from(outputFiles[0]!.contents).toString('base64')}"></script>`;
 }

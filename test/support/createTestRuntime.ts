@@ -39,7 +39,7 @@ export async function createTestRuntime(
     runtime,
     services,
     sendDeviceBytes(bytes: Uint8Array, readerIndex = 0) {
-      transport.emitBytes(readers[readerIndex].id, bytes);
+      transport.emitBytes(readers[readerIndex]!.id, bytes);
     },
     listScanEvents: () => runtime.scanLog.listStoredEvents(),
   };
