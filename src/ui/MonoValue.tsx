@@ -9,14 +9,19 @@ const TAIL_LENGTH = 8;
 
 interface MonoValueProps {
   value: string;
-  variant?: 'mono' | 'monoCaption' | 'monoLarge';
+  variant?: 'mono' | 'monoCaption' | 'monoTitle' | 'monoLarge';
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 }
 
 /** One line of a scanned value. It is shortened in the middle, because RFID tags differ at the end. */
-export function MonoValue({ value, variant = 'mono', color }: MonoValueProps): ReactElement {
+export function MonoValue({
+  value,
+  variant = 'mono',
+  ...styleProps
+}: MonoValueProps): ReactElement {
   const text = showControlCharacters(value);
-  const textProps = { variant, color, numberOfLines: 1 };
+  const textProps = { ...styleProps, variant, numberOfLines: 1 };
   if (text.length <= MAX_UNSPLIT_LENGTH) {
     return (
       <Text {...textProps} ellipsizeMode="middle" style={styles.shrinking}>

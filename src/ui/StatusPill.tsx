@@ -10,7 +10,7 @@ interface StatusPillProps {
   tone: Tone;
   icon?: IconSource;
   isLarge?: boolean;
-  /** Fills the pill with the tone's strong color, for the chosen one of several pills. */
+  /** Fills the pill with the tone's strong color, for a chosen or an urgent pill. */
   isSolid?: boolean;
 }
 
@@ -45,6 +45,7 @@ export function StatusPill({
 
 const styles = StyleSheet.create({
   pill: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

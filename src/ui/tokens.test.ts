@@ -13,6 +13,7 @@ const COLOR_PAIRS = [
   ]),
   ['text', 'surfaceRaised'],
   ['onToast', 'toast'],
+  ['onToast', 'failureToast'],
   ['onToastMuted', 'toast'],
 ];
 

@@ -33,6 +33,7 @@ export const TEXT_STYLES = {
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
   monoLarge: { fontFamily: FONTS.mono, fontSize: 28, lineHeight: 36 },
+  monoTitle: { fontFamily: FONTS.mono, fontSize: 18, lineHeight: 24 },
   mono: { fontFamily: FONTS.mono, fontSize: 15, lineHeight: 22 },
   monoCaption: { fontFamily: FONTS.mono, fontSize: 13, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;

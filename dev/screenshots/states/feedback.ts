@@ -37,6 +37,13 @@ export const states: ScreenshotState[] = [
     createTestScanResult('BIN-42', { status: 'noTarget', errorText: 'No target field' }),
   ]),
   createState('errors', [REJECTED_SCAN, REJECTED_SCAN, REJECTED_SCAN]),
+  createState('error-long', [
+    createTestScanResult(BARCODE.repeat(16), {
+      deviceName: 'Fixed UHF portal at the north loading dock, door 14',
+      status: 'error',
+      errorText: 'GS1 barcode holds none of the rule’s fields. Scan another code on the label.',
+    }),
+  ]),
   {
     name: 'waiting',
     async arrange(driver) {

@@ -61,9 +61,10 @@ const PAGE_FAILURES: Record<DeliveryFailure, (detail: string) => ScanOutcome> = 
   scriptError: () => NOT_CONFIRMED,
 };
 
-/** Returns what the operator does next, or `null` if `errorText` says so itself. */
-export function getNextStep(errorText: string | null): string | null {
-  return NEXT_STEPS.get(errorText ?? '') ?? null;
+/** Separates the first sentence of `errorText` from what the operator does next. */
+export function splitErrorText(errorText: string): { cause: string; nextStep: string | null } {
+  const [cause = '', ...sentences] = errorText.split('. ');
+  return { cause, nextStep: sentences.join('. ') || (NEXT_STEPS.get(cause) ?? null) };
 }
 
 export function getPageFailureOutcome(failure: DeliveryFailure, detail = ''): ScanOutcome {

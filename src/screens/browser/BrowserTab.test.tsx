@@ -70,7 +70,7 @@ describe('first launch', () => {
 
     await typeLine(app, 'Web address', 'BIN-42', SCANNER_KEY_INTERVAL_MS);
 
-    expect(screen.getByText(/^No page is open/)).toBeOnTheScreen();
+    expect(screen.getByText('No page is open')).toBeOnTheScreen();
     expect(screen.getByLabelText('Web address')).toHaveDisplayValue('');
     expect(app.runtime.browser.store.getState().url).toBeNull();
   });

@@ -36,5 +36,5 @@ export function EdgeFlash({ notice }: { notice: ScanNotice }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  edge: { borderWidth: 4 },
+  edge: { borderWidth: 4, pointerEvents: 'none' },
 });

@@ -3,9 +3,11 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import type { ScanNotice } from '../../core/feedback/ScanFeedback';
 import type { IconSource } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/tokens';
+import { ScanToast } from './ScanToast';
 import { MAX_TOAST_FONT_SCALE, ToastCard } from './ToastCard';
 
 const TONE_ICONS: Record<Tone, IconSource> = {
@@ -20,9 +22,12 @@ export interface Notice {
   tone: Tone;
   title: string;
   message?: string;
+  /** Draws this scan's toast. `title` and `message` are then only announced. */
+  scanNotice?: ScanNotice;
 }
 
 export function NoticeToast({ notice }: { notice: Notice }): ReactElement {
+  if (notice.scanNotice) return <ScanToast notice={notice.scanNotice} />;
   return (
     <ToastCard icon={TONE_ICONS[notice.tone]} tone={notice.tone}>
       <Text variant="headline" color="onToast" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>

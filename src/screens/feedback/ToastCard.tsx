@@ -12,17 +12,30 @@ export const TOAST_SHADOW = '0 4px 16px #00000052';
 interface ToastCardProps {
   icon: IconSource;
   tone: Tone;
+  /** Fills the card with red, which is reserved for a scan that failed. */
+  isFailure?: boolean;
   children: ReactNode;
 }
 
 /** The surface of a toast. It is dark in both color schemes, so its content uses the dark one. */
-export function ToastCard({ icon, tone, children }: ToastCardProps): ReactElement {
+export function ToastCard({
+  icon,
+  tone,
+  isFailure = false,
+  children,
+}: ToastCardProps): ReactElement {
   const styles = useStyles();
+  const badgeColor = PALETTES.dark[isFailure ? 'onToast' : TONES[tone].foreground];
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isFailure && styles.failureCard]}>
       <ColorSchemeOverride value="dark">
-        <View style={[styles.badge, { backgroundColor: PALETTES.dark[TONES[tone].foreground] }]}>
-          <Icon source={icon} size={22} color="onAccent" strokeWidth={2.5} />
+        <View style={[styles.badge, { backgroundColor: badgeColor }]}>
+          <Icon
+            source={icon}
+            size={22}
+            color={isFailure ? 'failureToast' : 'onAccent'}
+            strokeWidth={2.5}
+          />
         </View>
         <View style={styles.texts}>{children}</View>
       </ColorSchemeOverride>
@@ -43,6 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.toast,
     boxShadow: TOAST_SHADOW,
   },
+  failureCard: { backgroundColor: colors.failureToast },
   badge: {
     width: 40,
     height: 40,

@@ -19,7 +19,7 @@ export function WaitingIndicator({ waitingCount }: { waitingCount: number }): Re
   const label = waitingCount === 1 ? '1 scan waiting' : `${waitingCount} scans waiting`;
   return (
     <View style={styles.shadow}>
-      <StatusPill isLarge tone="accent" icon={Hourglass} label={label} />
+      <StatusPill isLarge isSolid tone="accent" icon={Hourglass} label={label} />
     </View>
   );
 }

@@ -52,7 +52,12 @@ function announceNotice(notice: ScanNotice, isOverlayVisible: boolean): void {
   } else if (isOverlayVisible) {
     AccessibilityInfo.announceForAccessibility(`${describeFailureCount(notice)}. ${message}`);
   } else {
-    showNotice({ tone: 'danger', title: describeFailureCount(notice), message });
+    showNotice({
+      tone: 'danger',
+      title: describeFailureCount(notice),
+      message,
+      scanNotice: notice,
+    });
   }
 }
 

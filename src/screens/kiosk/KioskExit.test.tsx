@@ -146,7 +146,7 @@ describe('a scan while the prompt is open', () => {
     await app.advanceByMs(200);
 
     expect(
-      within(screen.getByTestId('pin-prompt-toast')).getByText('4006381333931'),
+      within(screen.getByTestId('pin-prompt-failure')).getByText('Scan failed · 4006381333931'),
     ).toBeOnTheScreen();
     expect(app.services.feedbackPlayer.sounds).toEqual(['failed']);
   });

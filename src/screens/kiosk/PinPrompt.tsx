@@ -1,23 +1,30 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { describeFailureCount } from '../../core/feedback/describeNotice';
+import type { ScanNotice } from '../../core/feedback/ScanFeedback';
+import { formatScanValue } from '../../core/scan-log/formatScanValue';
 import { Button } from '../../ui/Button';
+import { showControlCharacters } from '../../ui/showControlCharacters';
+import { StatusPill } from '../../ui/StatusPill';
 import { createThemedStyles } from '../../ui/theme';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 import { KeyboardScanInput } from '../browser/KeyboardScanInput';
 import { useReportKeyboardScan } from '../browser/useReportKeyboardScan';
 import { useRuntime } from '../common/AppContext';
-import { ScanToast } from '../feedback/ScanToast';
+import { EdgeFlash } from '../feedback/EdgeFlash';
 import { KEYPAD_ROW_COUNT, KEYPAD_ROW_GAP, PinKeypad } from './PinKeypad';
 import { PinPromptHeader } from './PinPromptHeader';
 import { usePinEntry, type PinEntryCallbacks } from './usePinEntry';
 
 const MAX_KEY_SIZE = 78;
-/** The height that the header, Cancel and the gaps take in the stacked layout, without the icon. */
-const STACKED_CHROME_HEIGHT = 210;
+const FAILURE_ROW_HEIGHT = 32;
+/** The height of everything but the keys and the icon in the stacked layout. */
+const STACKED_CHROME_HEIGHT = 258;
 const MIN_STACKED_HEIGHT = 500;
-const MIN_HEIGHT_WITH_ICON = { stacked: 690, sideBySide: 330 };
+const MIN_HEIGHT_WITH_ICON = { stacked: 720, sideBySide: 380 };
 
 interface PinPromptProps extends PinEntryCallbacks {
   title: string;
@@ -34,6 +41,9 @@ export function PinPrompt({ title, hint, onSubmit, onCancel }: PinPromptProps): 
     onCancel,
   });
   const reportScan = useReportKeyboardScan();
+  const failureNotice = useStore(useRuntime().feedback.store, ({ notice }) =>
+    notice?.signal === 'failed' ? notice : null,
+  );
   const cancelButton = <Button label="Cancel" variant="plain" onPress={onCancel} />;
   const safeArea = {
     marginTop: insets.top,
@@ -57,6 +67,10 @@ export function PinPrompt({ title, hint, onSubmit, onCancel }: PinPromptProps): 
           keyboardShouldPersistTaps="always"
         >
           <View style={styles.headerColumn}>
+            {/* The modal hides the Browser's toast. This row is always laid out, so no key moves. */}
+            <View testID="pin-prompt-failure" style={styles.failureRow}>
+              {failureNotice && <FailedScanPill notice={failureNotice} />}
+            </View>
             <PinPromptHeader
               title={title}
               hint={hint}
@@ -66,7 +80,6 @@ export function PinPrompt({ title, hint, onSubmit, onCancel }: PinPromptProps): 
               hasIcon={hasIcon}
             />
             {isSideBySide && cancelButton}
-            <FailedScanToast />
           </View>
           <PinKeypad
             pin={pin}
@@ -77,22 +90,17 @@ export function PinPrompt({ title, hint, onSubmit, onCancel }: PinPromptProps): 
           />
           {!isSideBySide && cancelButton}
         </ScrollView>
+        {failureNotice && <EdgeFlash notice={failureNotice} />}
         <KeyboardScanInput onScan={reportScan} />
       </View>
     </Modal>
   );
 }
 
-/** Repeats the Browser's toast, which the modal hides. It covers the header and moves no key. */
-function FailedScanToast(): ReactElement | null {
-  const styles = useStyles();
-  const notice = useStore(useRuntime().feedback.store, (state) => state.notice);
-  if (notice?.signal !== 'failed') return null;
-  return (
-    <View testID="pin-prompt-toast" style={styles.toast}>
-      <ScanToast notice={notice} />
-    </View>
-  );
+function FailedScanPill({ notice }: { notice: ScanNotice }): ReactElement {
+  const value = showControlCharacters(formatScanValue(notice.result));
+  const label = `${describeFailureCount(notice)} · ${value}`;
+  return <StatusPill isLarge isSolid tone="danger" icon={X} label={label} />;
 }
 
 function usePromptLayout(): { isSideBySide: boolean; keySize: number; hasIcon: boolean } {
@@ -121,5 +129,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   sideBySideContent: { flexDirection: 'row' },
   headerColumn: { width: '100%', maxWidth: 360, flexShrink: 1, gap: SPACING.lg },
-  toast: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  failureRow: { height: FAILURE_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 }));

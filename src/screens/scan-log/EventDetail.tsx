@@ -3,15 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { formatScanValue } from '../../core/scan-log/formatScanValue';
 import type { ScanEvent } from '../../core/scan-log/ScanEvent';
 import { STATUS_LABELS } from '../../core/scan-log/statusLabels';
+import { splitErrorText } from '../../core/scanning/failureOutcomes';
 import type { ScanStatus } from '../../core/scanning/ScanResult';
 import { Banner } from '../../ui/Banner';
 import { Section } from '../../ui/Section';
 import { showControlCharacters } from '../../ui/showControlCharacters';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import type { TextVariant } from '../../ui/typography';
 import { useServices } from '../common/AppContext';
 import { STATUS_APPEARANCES } from '../feedback/statusAppearance';
 import { describeRule, formatDay, formatEventTime } from './eventText';
+
+/** A longer value would wrap in the large font on a 320-point screen. */
+const MAX_LARGE_VALUE_LENGTH = 14;
 
 const STATUS_EXPLANATIONS: Record<ScanStatus, string> = {
   posted: 'The page confirmed this scan.',
@@ -25,18 +30,24 @@ export function EventDetail({ event }: { event: ScanEvent }): ReactElement {
   const { status, errorText, rawValue, parsedValue, repeatCount } = event;
   const day = formatDay(Date.parse(event.at), clock.getWallTimeMs());
   const rule = describeRule(event);
+  const value = formatScanValue(event);
+  const failure = errorText === null ? null : splitErrorText(errorText);
   const isDuplicate = status === 'duplicate';
   return (
     <>
       <Banner
         {...STATUS_APPEARANCES[status]}
-        title={STATUS_LABELS[status]}
-        message={[errorText, STATUS_EXPLANATIONS[status]].filter(Boolean).join('\n')}
+        title={failure?.cause ?? STATUS_LABELS[status]}
+        message={failure?.nextStep ?? STATUS_EXPLANATIONS[status]}
       />
       <Section>
-        <DetailRow isMono label="Value" text={formatScanValue(event)} />
+        <DetailRow
+          label="Value"
+          text={value}
+          variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'mono' : 'monoLarge'}
+        />
         {parsedValue !== '' && rawValue !== parsedValue && (
-          <DetailRow isMono label="Sent by the reader" text={rawValue} />
+          <DetailRow variant="mono" label="Sent by the reader" text={rawValue} />
         )}
       </Section>
       <Section>
@@ -56,16 +67,16 @@ export function EventDetail({ event }: { event: ScanEvent }): ReactElement {
 interface DetailRowProps {
   label: string;
   text: string;
-  isMono?: boolean;
+  variant?: TextVariant;
 }
 
-function DetailRow({ label, text, isMono = false }: DetailRowProps): ReactElement {
+function DetailRow({ label, text, variant }: DetailRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text selectable variant={isMono ? 'mono' : 'body'}>
+      <Text selectable variant={variant}>
         {showControlCharacters(text)}
       </Text>
     </View>

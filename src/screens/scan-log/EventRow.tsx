@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { formatScanValue } from '../../core/scan-log/formatScanValue';
 import type { ScanEvent } from '../../core/scan-log/ScanEvent';
 import { STATUS_LABELS } from '../../core/scan-log/statusLabels';
+import { splitErrorText } from '../../core/scanning/failureOutcomes';
 import { IconTile } from '../../ui/IconTile';
 import { MonoValue } from '../../ui/MonoValue';
 import { useRowStyles } from '../../ui/RowContent';
@@ -64,7 +65,7 @@ export const EventRow = memo(function EventRow({
         </View>
         {event.errorText !== null && (
           <Text variant="caption" color="danger" numberOfLines={3}>
-            {event.errorText}
+            {splitErrorText(event.errorText).cause}
           </Text>
         )}
       </View>

@@ -67,7 +67,11 @@ export function SearchableEventList({ events }: { events: readonly ScanEvent[] }
           onSelectEvent={openDetail}
         />
       ) : (
-        <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+        <ScrollView
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.noMatch}
+        >
           <EmptyState
             icon={SearchX}
             tone="neutral"
@@ -90,5 +94,7 @@ export function SearchableEventList({ events }: { events: readonly ScanEvent[] }
 }
 
 const styles = StyleSheet.create({
+  // Centers the message in the upper part, which the keyboard leaves visible.
+  noMatch: { minHeight: '70%' },
   controls: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });
