@@ -5,6 +5,7 @@ import { decodeEscapes } from './decodeEscapes';
 import { ErrorThrottle } from './ErrorThrottle';
 import type { NdefTagAccess } from './ndef/NdefTagAccess';
 import { PARSERS } from './parsers';
+import type { ParserMemory } from './parsers/Parser';
 import { PROTOCOLS } from './protocols';
 import type { InventoryControl } from './protocols/Protocol';
 import {
@@ -16,6 +17,7 @@ import type { Reading } from './Reading';
 
 interface ReadingDecoderOptions {
   device: Device;
+  memory?: ParserMemory;
   getMeasurement(): MeasurementSettings;
   clock: Clock;
   write(bytes: Uint8Array): void;
@@ -36,7 +38,7 @@ export interface ReadingDecoder {
 }
 
 export function createReadingDecoder(options: ReadingDecoderOptions): ReadingDecoder {
-  const { device, getMeasurement, clock, write, onReading } = options;
+  const { device, memory = {}, getMeasurement, clock, write, onReading } = options;
   const prefix = decodeEscapes(device.stripPrefix);
   const suffix = decodeEscapes(device.stripSuffix);
   const errorThrottle = new ErrorThrottle(clock);
@@ -57,12 +59,15 @@ export function createReadingDecoder(options: ReadingDecoderOptions): ReadingDec
     if (text !== '') parser.parseText(text, rawValue);
   }
 
-  const parser = PARSERS[device.parser]({ device, clock, getMeasurement, emitReading });
+  const parser = PARSERS[device.parser]({ device, memory, clock, getMeasurement, emitReading });
   const expectsNdef = device.parser === 'ndefText';
   const protocol = PROTOCOLS[device.protocol]({ clock, expectsNdef, write, emitFrame, emitError });
 
   return {
-    start: () => protocol.start?.(),
+    start() {
+      parser.start?.();
+      protocol.start?.();
+    },
     pushBytes: (bytes) => protocol.pushBytes(bytes),
     pushText(text) {
       if (text.length <= MAX_FRAME_BYTES) emitFrame(text, text);

@@ -3,6 +3,7 @@ import type { Device } from '../../configuration/schemas/deviceSchema';
 import type { MeasurementSettings } from '../../configuration/schemas/measurementSchema';
 import { DISCONNECTED_STATUS, type DeviceStatus } from '../DevicesState';
 import type { NdefTagAccess } from '../ndef/NdefTagAccess';
+import type { ParserMemory } from '../parsers/Parser';
 import type { Reading } from '../Reading';
 import { ConnectionError, type ConnectionFailure } from '../transports/ConnectionError';
 import type { Connection, ConnectionListener, Transport } from '../transports/Transport';
@@ -31,6 +32,7 @@ export class DeviceConnection {
   /** `true` from `connect` until `disconnect`, also while the reader is lost. */
   private shouldBeConnected = false;
   private attempt: { controller: AbortController; session: ReaderSession } | null = null;
+  private readonly parserMemory: ParserMemory = {};
   private retryIndex = 0;
   /** Cancels the connect timeout or the retry delay; they never run together. */
   private cancelTimer: CancelTimer | null = null;
@@ -95,6 +97,7 @@ export class DeviceConnection {
     const controller = new AbortController();
     const session = new ReaderSession({
       device: this.device,
+      memory: this.parserMemory,
       clock,
       getMeasurement,
       onReading: (reading) => onReading(this.device, reading),

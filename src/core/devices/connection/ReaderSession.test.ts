@@ -107,3 +107,18 @@ describe('NDEF access', () => {
     expect(devices.getTagAccess(READER_ID)).toBeNull();
   });
 });
+
+test.each([
+  ['does not post the same load of a streaming scale again', 100, '1.500', ['1.500']],
+  ['posts another load of a streaming scale', 100, '2.000', ['1.500', '2.000']],
+  ['posts the same load on the print key', 1_001, '1.500', ['1.500', '1.500']],
+])('a reopened connection %s', async (_behavior, delayMs, weight, expected) => {
+  const { appLifecycle, clock, tcp, listValues } = await connectReader({ parser: 'weight' });
+  tcp.emitBytes(encodeText('ST,GS,+  1.500kg\r\n'));
+  appLifecycle.setForeground(true);
+  await clock.advanceByMsAsync(delayMs);
+
+  tcp.emitBytes(encodeText(`ST,GS,+  ${weight}kg\r\n`));
+
+  expect(listValues()).toEqual(expected);
+});

@@ -1,6 +1,7 @@
 import type { Clock } from '../../common/Clock';
 import type { Device } from '../../configuration/schemas/deviceSchema';
 import type { MeasurementSettings } from '../../configuration/schemas/measurementSchema';
+import type { ParserMemory } from '../parsers/Parser';
 import type { Reading } from '../Reading';
 import { createReadingDecoder, type ReadingDecoder } from '../ReadingDecoder';
 import type { Connection } from '../transports/Transport';
@@ -9,6 +10,7 @@ import { DevicePoller } from './DevicePoller';
 
 interface ReaderSessionOptions {
   device: Device;
+  memory: ParserMemory;
   clock: Clock;
   getMeasurement(): MeasurementSettings;
   onReading(reading: Reading): void;
@@ -74,9 +76,10 @@ export class ReaderSession {
   }
 
   private createDecoder(): ReadingDecoder {
-    const { clock, getMeasurement, onReading } = this.options;
+    const { device } = this;
+    const { memory, clock, getMeasurement, onReading } = this.options;
     const write = (bytes: Uint8Array): void => this.writeBytes(bytes);
-    return createReadingDecoder({ device: this.device, getMeasurement, clock, write, onReading });
+    return createReadingDecoder({ device, memory, getMeasurement, clock, write, onReading });
   }
 
   private writeBytes(bytes: Uint8Array): void {

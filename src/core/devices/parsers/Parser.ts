@@ -3,8 +3,15 @@ import type { Device } from '../../configuration/schemas/deviceSchema';
 import type { MeasurementSettings } from '../../configuration/schemas/measurementSchema';
 import type { ErrorReading, Reading, ValueReading } from '../Reading';
 
+/** What a parser keeps from one connection of its device to the next. */
+export interface ParserMemory {
+  /** The weight that was posted for the load that is still on the scale. */
+  postedWeight?: string;
+}
+
 export interface ParserContext {
   device: Device;
+  memory: ParserMemory;
   clock: Clock;
   getMeasurement(): MeasurementSettings;
   emitReading(reading: Reading): void;
@@ -12,6 +19,8 @@ export interface ParserContext {
 
 /** Turns frames into readings. One instance serves one connection. */
 export interface Parser {
+  /** Called when the connection has opened. */
+  start?(): void;
   /** `text` is the frame without its prefix and suffix, and is never empty. */
   parseText(text: string, rawValue: string): void;
   dispose?(): void;

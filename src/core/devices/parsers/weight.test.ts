@@ -33,6 +33,15 @@ describe('a streaming scale', () => {
     },
   );
 
+  test('does not post the end of a line that began before the connection', () => {
+    const scale = createTestDecoder({ parser: 'weight' });
+    scale.decoder.start();
+
+    scale.sendLines('29.07 kg', 'S S     129.50 kg');
+
+    expect(scale.listOutcomes()).toEqual(['129.50']);
+  });
+
   test('is still a stream at exactly one line a second', () => {
     expect(sendStream(Array(3).fill(formatStable('1.500')), 1000).listOutcomes()).toEqual([
       '1.500',

@@ -5,12 +5,17 @@ import type { CreateParser, Parser, ParserContext } from './Parser';
 
 /** A line that follows a longer pause comes from the print key, not from a stream. */
 const MAX_STREAM_INTERVAL_MS = 1000;
+/** A first line that arrives this soon after connecting may have begun before the connection. */
+const MAX_PARTIAL_LINE_DELAY_MS = 250;
+/** Also matches the end of a line in another format: `29.07 g` of the unstable `S D 129.07 g`. */
+const HEADERLESS_LINE_PATTERN = /^[^A-Z]/;
 const UNSTABLE_WEIGHT_ERROR = 'Weight was not stable. Let it settle and send it again.';
 
 export const createWeightParser: CreateParser = (context) => new WeightParser(context);
 
 /** Posts each load of a streaming or polled scale once, and each press of the print key. */
 class WeightParser implements Parser {
+  private startTimeMs = -Infinity;
   private lastLineTimeMs: number | null = null;
   private hasPostedLoad = false;
   /** The errors reported since the scale was last at zero or posted a weight. */
@@ -19,8 +24,12 @@ class WeightParser implements Parser {
 
   constructor(private readonly context: ParserContext) {}
 
+  start(): void {
+    this.startTimeMs = this.context.clock.getMonotonicTimeMs();
+  }
+
   parseText(text: string, rawValue: string): void {
-    const { clock, device } = this.context;
+    const { clock, device, memory } = this.context;
     const timeMs = clock.getMonotonicTimeMs();
     const isFirstLine = this.lastLineTimeMs === null;
     const followsPause = timeMs - (this.lastLineTimeMs ?? timeMs) > MAX_STREAM_INTERVAL_MS;
@@ -34,12 +43,20 @@ class WeightParser implements Parser {
     const isPrintKey = isKeyboard || (followsPause && !isPolled);
     if (isPrintKey) this.reportedErrorTexts.clear();
 
+    if (isFirstLine) {
+      const delayMs = timeMs - this.startTimeMs;
+      if (delayMs <= MAX_PARTIAL_LINE_DELAY_MS && HEADERLESS_LINE_PATTERN.test(text)) return;
+      // A stream resumes at once after a reconnection, so a later line comes from the print key.
+      if (delayMs > MAX_STREAM_INTERVAL_MS && !isPolled) memory.postedWeight = undefined;
+    }
+
     const line = parseScaleLine(text);
     if (line.kind === 'error') return this.reportErrorOnce({ ...line, rawValue });
 
     const isZero = Number(line.value) === 0;
     if (isZero) {
       this.hasPostedLoad = false;
+      memory.postedWeight = undefined;
       this.reportedErrorTexts.clear();
     }
     if (!line.isStable) {
@@ -57,6 +74,7 @@ class WeightParser implements Parser {
 
   private handleStableWeight(weight: ScaleWeight, rawValue: string, isPrintKey: boolean): void {
     const { value, unit } = weight;
+    const { memory } = this.context;
     const { weightUnit } = this.context.device;
     if (unit !== weightUnit) {
       const errorText = `Scale sent ${unit}, but this device is set to ${weightUnit}. Change one of them.`;
@@ -64,6 +82,9 @@ class WeightParser implements Parser {
     } else if (isPrintKey || !this.hasPostedLoad) {
       this.hasPostedLoad = Number(value) !== 0;
       this.reportedErrorTexts.clear();
+      // The previous connection posted this load.
+      if (!isPrintKey && value === memory.postedWeight) return;
+      memory.postedWeight = value;
       this.context.emitReading({ kind: 'value', rawValue, parsedValue: value, unit });
     }
   }
