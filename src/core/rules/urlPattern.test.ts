@@ -20,6 +20,8 @@ describe('matchesUrlPattern', () => {
     ['[::1]:8080/*', 'http://[::1]:8080/a'],
     ['*/a?b=(1)+2', 'https://wms.example.test/a?b=(1)+2'],
     ['*/réception 2*', 'https://wms.example.test/r%C3%A9ception%202'],
+    ["*/a|b?id='7'", 'https://wms.example.test/a%7Cb?id=%277%27'],
+    ['*/a%7Cb', 'https://wms.example.test/a|b'],
   ])('%s matches %s', (pattern, url) => {
     expect(matchesUrlPattern(pattern, url)).toBe(true);
   });

@@ -5,6 +5,8 @@ import { memoizeByText } from './memoizeByText';
 const PATTERN_PARTS = /^(?:([a-z*][a-z\d+.*-]*):\/\/)?([^/?#]*)([^]*)$/i;
 /** Spaces and non-ASCII characters, which `location.href` holds percent-encoded. */
 const ENCODED_CHARACTERS = /[^!-~\ud800-\udfff]+/gu;
+/** The escapes of " ' < > ^ ` { | }, which browsers apply in some parts of a URL and not in others. */
+const OPTIONAL_ESCAPES = /%(?:2[27]|3[CE]|5E|60|7[B-D])/gi;
 const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' };
 
 interface UrlPattern {
@@ -63,7 +65,7 @@ const compileUrlPattern = memoizeByText((pattern): UrlPattern => {
   return {
     scheme: compileGlob(scheme.toLowerCase()),
     host: compileGlob(host.toLowerCase()),
-    path: compileGlob(completePath(host, path).replace(ENCODED_CHARACTERS, encodeURI)),
+    path: compileGlob(normalizePath(completePath(host, path))),
   };
 });
 
@@ -71,6 +73,10 @@ function completePath(host: string, path: string): string {
   // A wildcard that names no host, or that no slash follows, also covers the start of the path.
   if (host === '*' || (host.endsWith('*') && !path.startsWith('/'))) return `*${path}`;
   return path.startsWith('/') ? path : `/${path}`;
+}
+
+function normalizePath(path: string): string {
+  return path.replace(ENCODED_CHARACTERS, encodeURI).replace(OPTIONAL_ESCAPES, decodeURI);
 }
 
 const splitUrl = memoizeByText((url): UrlParts => {
@@ -82,6 +88,6 @@ const splitUrl = memoizeByText((url): UrlParts => {
     scheme,
     hostname,
     hostWithPort: `${hostname}:${port || DEFAULT_PORTS[scheme] || ''}`,
-    path: pathname + search + hash,
+    path: normalizePath(pathname + search + hash),
   };
 });
