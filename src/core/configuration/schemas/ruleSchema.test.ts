@@ -10,6 +10,10 @@ function listIssues(overrides) {
 test.each([
   [{ urlPattern: ' */receiving* ' }, { urlPattern: '*/receiving*' }],
   [{ name: ' ' }, { name: '#sku' }],
+  [
+    { captureGroup: '1', actionDelayMs: '250' },
+    { captureGroup: 1, actionDelayMs: 250 },
+  ],
   [{ selector: ' [name=“sku”] ' }, { selector: '[name="sku"]' }],
   [{ selector: '[name=‘sku’][type="text”]' }, { selector: `[name='sku'][type="text"]` }],
   [{ selector: '[title=“Driver’s ID”]' }, { selector: '[title="Driver’s ID"]' }],

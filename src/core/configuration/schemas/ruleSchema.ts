@@ -5,6 +5,7 @@ import {
   straightenQuotes,
 } from '../../rules/selectorSyntax';
 import { compileValueRegex } from '../../rules/valueRegex';
+import { createIntegerField } from './integerField';
 
 const MAX_TEXT_LENGTH = 1000;
 const MAX_ACTION_DELAY_MS = 5000;
@@ -61,16 +62,15 @@ export const ruleSchema = z
     nextSelector: selectorSchema.nullable().overwrite(convertBlankToNull).default(null),
     sourceDeviceId: z.string().nullable().overwrite(convertBlankToNull).default(null),
     valueRegex: valueRegexSchema.nullable().overwrite(convertBlankToNull).default(null),
-    captureGroup: z.int(INVALID_GROUP_TEXT).min(0, INVALID_GROUP_TEXT).default(0),
+    captureGroup: createIntegerField({ min: 0, max: Infinity }, INVALID_GROUP_TEXT).default(0),
     onMismatch: z.enum(['reject', 'nextRule']).default('reject'),
     afterAction: z.enum(['none', 'tab', 'enter', 'submit']).default('none'),
     inputMode: z.enum(['setValue', 'keystrokes', 'event']).default('setValue'),
     insertMode: z.enum(['replace', 'appendLine']).default('replace'),
-    actionDelayMs: z
-      .int(INVALID_DELAY_TEXT)
-      .min(0, INVALID_DELAY_TEXT)
-      .max(MAX_ACTION_DELAY_MS, INVALID_DELAY_TEXT)
-      .default(0),
+    actionDelayMs: createIntegerField(
+      { min: 0, max: MAX_ACTION_DELAY_MS },
+      INVALID_DELAY_TEXT,
+    ).default(0),
     gs1Targets: z
       .array(gs1TargetSchema)
       .max(MAX_GS1_TARGETS, `Use at most ${MAX_GS1_TARGETS} GS1 fields.`)
@@ -78,7 +78,8 @@ export const ruleSchema = z
     enabled: z.boolean().default(true),
   })
   .superRefine(({ valueRegex, captureGroup }, context) => {
-    if (valueRegex === null) return;
+    // A NaN group has its own error already.
+    if (valueRegex === null || Number.isNaN(captureGroup)) return;
     const compiled = compileValueRegex(valueRegex);
     if (!('regex' in compiled)) return;
     const groupCount = compiled.regex.groupCount();
