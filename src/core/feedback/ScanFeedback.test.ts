@@ -17,6 +17,7 @@ async function createFeedback(profile = {}) {
   return {
     clock,
     player,
+    scheduler,
     feedback,
     getNotice: () => feedback.store.getState().notice,
     reportScan(status, value = 'A', elapsedMs = 0) {
@@ -48,6 +49,17 @@ describe('notice', () => {
     reportScan('posted', 'A', NOTICE_DURATIONS_MS.posted);
 
     expect(getNotice()).toBeNull();
+  });
+
+  test('stays when it is published in the batch that removes its predecessor', async () => {
+    const { clock, scheduler, getNotice, reportScan } = await createFeedback();
+    reportScan('posted', 'A', NOTICE_DURATIONS_MS.posted - 2);
+    scheduler.scheduleUpdate(() => undefined);
+    clock.advanceByMs(1);
+
+    reportScan('posted', 'B', MIN_UPDATE_INTERVAL_MS);
+
+    expect(getNotice().result.parsedValue).toBe('B');
   });
 
   test.each(['posted', 'duplicate'])(

@@ -103,11 +103,19 @@ export class ScanFeedback {
     this.store.setState({ notice });
   };
 
-  private releaseNotice({ signal }: ScanNotice): void {
+  private releaseNotice(notice: ScanNotice): void {
+    const { signal } = notice;
     this.isNoticeHeld = false;
     const remainingMs = NOTICE_DURATIONS_MS[signal] - NOTICE_HOLD_MS[signal];
-    this.restartTimer(remainingMs, () => this.store.setState({ notice: null }));
+    this.restartTimer(remainingMs, () => this.expireNotice(notice));
     if (this.pendingNotice) this.options.scheduler.scheduleUpdate(this.publishPendingNotice);
+  }
+
+  private expireNotice(notice: ScanNotice): void {
+    this.options.scheduler.scheduleUpdate(() => {
+      // An earlier update of the same batch may have published a new notice.
+      if (this.store.getState().notice === notice) this.store.setState({ notice: null });
+    });
   }
 
   private restartTimer(delayMs: number, callback: () => void): void {
