@@ -33,8 +33,9 @@ export function connectScriptedPage(
     if (reply) void Promise.resolve(reply).then(send);
   }
 
+  const location = new URL(url);
   bridge.attach((script) =>
-    new Function('window', 'location', script)({ __scanBrowser: receiveCommand }, new URL(url)),
+    new Function('window', 'location', script)({ __scanBrowser: receiveCommand }, location),
   );
   browser.handleMessage(HELLO_MESSAGE, url);
   return { commands, send };
