@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { SPACING, TONES } from './tokens';
@@ -25,6 +25,11 @@ export function FieldMessage({
 }): ReactElement {
   const icon = MESSAGE_ICONS[tone];
   const color = TONES[tone].foreground;
+  // iOS has no live regions. The queue keeps one error of a form from cutting off another.
+  useEffect(() => {
+    if (tone === 'danger' && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [text, tone]);
   return (
     <View
       accessible

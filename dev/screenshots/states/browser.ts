@@ -66,6 +66,10 @@ export const states: ScreenshotState[] = [
     },
   },
   createPageState('loaded', (driver) => driver.waitForText(/\d connected/)),
+  createPageState('landscape', async (driver) => {
+    await driver.page.setViewportSize({ width: 667, height: 375 });
+    await driver.scanBarcode('4006381333931');
+  }),
   createPageState('editing-address', (driver) => driver.press(/^Address/)),
   createPageState('loading', (driver) =>
     driver.evaluate(({ runtime }) => runtime.browser.handleLoadProgress(0.6)),

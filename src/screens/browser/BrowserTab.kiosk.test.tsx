@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { DEMO_DEVICES } from '../../../dev/demoConfiguration';
 import { readPageView } from '../../../test/support/FakePageView';
 import { renderApp } from '../../../test/support/renderApp';
@@ -55,6 +55,16 @@ test('reconnects a lost reader from its pill', async () => {
   await advanceByMs(0);
 
   expect(screen.queryByText('Ring scanner disconnected')).toBeNull();
+});
+
+test('announces a lost reader', async () => {
+  const { simulator } = await renderKiosk();
+
+  await act(() => simulator.setFault('Scanner lost', true));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Ring scanner disconnected',
+  );
 });
 
 test('counts a scan as activity', async () => {

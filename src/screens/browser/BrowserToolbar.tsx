@@ -4,23 +4,24 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SAMPLE_PAGE } from '../../core/browser/samplePage';
 import { IconButton } from '../../ui/IconButton';
-import { createThemedStyles, useIsWideLayout } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useRuntime, useServices } from '../common/AppContext';
 import { useRunAction } from '../common/useRunAction';
 import { AddressBar } from './AddressBar';
 import { DeviceBadge } from './DeviceBadge';
 
+const MIN_SINGLE_ROW_WIDTH = 640;
 const SHARE_FAILURE = { title: 'Couldn’t share', message: 'Try again in a moment.' };
 
-/** Two rows on a phone and one on a tablet. */
+/** Two rows on an upright phone, and one in landscape or on a tablet. */
 export function BrowserToolbar(): ReactElement {
   const styles = useStyles();
-  const isWide = useIsWideLayout();
+  const isWide = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
   // The address bar keeps its position in the tree, so that rotation does not lose typed text.
   return (
     <View style={[styles.toolbar, isWide && styles.wideToolbar]}>

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { StatusPill } from '../../ui/StatusPill';
 import { Touchable } from '../../ui/Touchable';
 import { useOpenTab } from '../common/routes';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useReaders, type Reader } from './useReaders';
 
@@ -14,6 +15,7 @@ export function DeviceBadge(): ReactElement {
   const openTab = useOpenTab();
   const isNarrow = useIsNarrowLayout();
   const pill = describeReaders(useReaders());
+  useAnnouncement(pill.tone === 'danger' ? pill.label : null);
   return (
     <Touchable
       role="button"

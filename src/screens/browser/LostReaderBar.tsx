@@ -7,6 +7,7 @@ import { createThemedStyles, useColors } from '../../ui/theme';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useRuntime } from '../common/AppContext';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { useReaders } from './useReaders';
 
 /** Tells a kiosk's operator about lost readers. It sits above the page, so it hides no field. */
@@ -16,19 +17,20 @@ export function LostReaderBar(): ReactElement | null {
   const colors = useColors();
   const lostReaders = useReaders().filter(({ status }) => status.isLost);
   const [firstReader] = lostReaders;
+  const subject =
+    lostReaders.length > 1 ? `${lostReaders.length} readers` : firstReader?.device.name;
+  useAnnouncement(firstReader ? `${subject} disconnected` : null);
   if (!firstReader) return null;
 
-  const subject =
-    lostReaders.length === 1 ? firstReader.device.name : `${lostReaders.length} readers`;
   const isReconnecting = lostReaders.every(({ status }) => status.state === 'connecting');
   const hint = isReconnecting ? 'Reconnecting…' : 'Tap to reconnect';
   const textProps = {
-    color: 'danger',
+    color: 'onAccent',
     numberOfLines: 1,
     maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
   } as const;
   return (
-    <View aria-live="polite" style={styles.bar}>
+    <View style={styles.bar}>
       <Touchable
         role="button"
         aria-label={`${subject} disconnected. ${hint}`}
@@ -36,9 +38,9 @@ export function LostReaderBar(): ReactElement | null {
         style={styles.pill}
       >
         {isReconnecting ? (
-          <ActivityIndicator size="small" color={colors.danger} />
+          <ActivityIndicator size="small" color={colors.onAccent} />
         ) : (
-          <Icon source={Unplug} color="danger" />
+          <Icon source={Unplug} color="onAccent" />
         )}
         <View style={styles.texts}>
           <Text {...textProps} variant="label" ellipsizeMode="middle">
@@ -63,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.lg,
     paddingRight: 20,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.dangerFill,
+    backgroundColor: colors.danger,
   },
   texts: { flexShrink: 1 },
 }));

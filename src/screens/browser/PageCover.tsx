@@ -16,6 +16,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { useRuntime } from '../common/AppContext';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { KeyboardScanInput } from './KeyboardScanInput';
 import { useReportKeyboardScan } from './useReportKeyboardScan';
 
@@ -60,8 +61,10 @@ function FailureMessage({ failure }: { failure: PageFailure }): ReactElement {
   const { browser, kiosk } = useRuntime();
   const isRetrying = useStore(browser.store, (state) => state.isRetrying);
   const isLocked = useStore(kiosk.store, (state) => state.isLocked);
+  const description = describeFailure(failure);
+  useAnnouncement(description.title);
   return (
-    <EmptyState {...describeFailure(failure)}>
+    <EmptyState {...description}>
       <Button label="Retry" icon={RotateCw} isBusy={isRetrying} onPress={() => browser.reload()} />
       {(isLocked || failure.reason === 'rendererCrashed') && (
         <Text variant="caption" color="textMuted">

@@ -6,7 +6,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { describeAddress } from '../../core/browser/describeAddress';
-import { ActionRow, ListRow } from '../../ui/ListRow';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
 import { DetailScreen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/Switch';
@@ -70,10 +71,8 @@ export function KioskSettingsScreen(): ReactElement {
           value={isPaused}
           onChange={(isOn) => void (isOn ? enableKiosk() : runAction(() => kiosk.disableKiosk()))}
         />
-        {isPaused && (
-          <ActionRow title="Resume kiosk" icon={Lock} onPress={() => kiosk.resumeKiosk()} />
-        )}
       </Section>
+      {isPaused && <Button label="Resume kiosk" icon={Lock} onPress={() => kiosk.resumeKiosk()} />}
       <Section title="Required">
         <ListRow
           title="Start page"

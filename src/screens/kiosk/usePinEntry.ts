@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime, useServices } from '../common/AppContext';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 /** An open prompt suspends scanning, so one that was opened by accident must not stay. */
 export const PROMPT_IDLE_TIMEOUT_MS = 30_000;
@@ -35,10 +35,7 @@ export function usePinEntry({ onSubmit, onCancel }: PinEntryCallbacks): PinEntry
     if (!isLockedOut) return clock.startTimer(PROMPT_IDLE_TIMEOUT_MS, () => handleIdleTimeout());
   }, [clock, pin, isLockedOut]);
 
-  useEffect(() => {
-    const announcement = isLockedOut ? 'Too many wrong tries. Wait a minute.' : errorText;
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [errorText, isLockedOut]);
+  useAnnouncement(isLockedOut ? 'Too many wrong tries. Wait a minute.' : errorText);
 
   async function submitPin(): Promise<void> {
     setPin('');
