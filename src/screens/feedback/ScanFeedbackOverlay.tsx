@@ -29,30 +29,31 @@ export function ScanFeedbackOverlay(): ReactElement {
       ref={overlayRef}
       testID="scan-feedback"
       onLayout={measureView}
-      style={[
-        StyleSheet.absoluteFill,
-        styles.overlay,
-        { paddingBottom: overlapHeight + SPACING.md },
-      ]}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
     >
       {notice && <EdgeFlash notice={notice} />}
-      {waitingCount > 0 && <WaitingIndicator waitingCount={waitingCount} />}
-      {notice && (
-        <Animated.View entering={TOAST_ENTERING} exiting={TOAST_EXITING} style={styles.toast}>
-          <ScanToast notice={notice} />
-        </Animated.View>
-      )}
+      {/* Padding could enlarge the measured view, which would feed back into `overlapHeight`. */}
+      <View style={[styles.stack, { bottom: overlapHeight }]}>
+        {waitingCount > 0 && <WaitingIndicator waitingCount={waitingCount} />}
+        {notice && (
+          <Animated.View entering={TOAST_ENTERING} exiting={TOAST_EXITING} style={styles.toast}>
+            <ScanToast notice={notice} />
+          </Animated.View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
+  overlay: { pointerEvents: 'none' },
+  stack: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: SPACING.sm,
     padding: SPACING.md,
-    pointerEvents: 'none',
   },
   toast: { width: '100%', alignItems: 'center' },
 });

@@ -5,6 +5,7 @@ import { formatScanValue } from '../../core/scan-log/formatScanValue';
 import { splitErrorText } from '../../core/scanning/failureOutcomes';
 import { MonoValue } from '../../ui/MonoValue';
 import { Text } from '../../ui/Text';
+import { useIsWideLayout } from '../../ui/theme';
 import { STATUS_APPEARANCES } from './statusAppearance';
 import { MAX_TOAST_FONT_SCALE, ToastCard } from './ToastCard';
 
@@ -14,7 +15,7 @@ export function ScanToast({ notice }: { notice: ScanNotice }): ReactElement {
   if (notice.signal === 'failed') return <FailureToast notice={notice} />;
   return (
     <ToastCard {...STATUS_APPEARANCES[notice.result.status]}>
-      <MonoValue {...TEXT_PROPS} variant="monoTitle" value={formatScanValue(notice.result)} />
+      <ScanValue notice={notice} />
       <Text {...TEXT_PROPS} variant="caption" color="onToastMuted" numberOfLines={1}>
         {describeNotice(notice)}
       </Text>
@@ -29,7 +30,7 @@ function FailureToast({ notice }: { notice: ScanNotice }): ReactElement {
       <Text {...TEXT_PROPS} variant="caption" numberOfLines={1}>
         {describeFailureCount(notice)} · {notice.result.deviceName}
       </Text>
-      <MonoValue {...TEXT_PROPS} variant="monoTitle" value={formatScanValue(notice.result)} />
+      <ScanValue notice={notice} />
       <Text {...TEXT_PROPS} variant="headline" numberOfLines={3}>
         {cause}
       </Text>
@@ -40,4 +41,10 @@ function FailureToast({ notice }: { notice: ScanNotice }): ReactElement {
       )}
     </ToastCard>
   );
+}
+
+/** A tablet is usually mounted and read from further away than a phone. */
+function ScanValue({ notice }: { notice: ScanNotice }): ReactElement {
+  const variant = useIsWideLayout() ? 'monoLarge' : 'monoTitle';
+  return <MonoValue {...TEXT_PROPS} variant={variant} value={formatScanValue(notice.result)} />;
 }

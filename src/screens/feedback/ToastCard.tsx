@@ -4,7 +4,7 @@ import { Icon, type IconSource } from '../../ui/Icon';
 import { ColorSchemeOverride, createThemedStyles } from '../../ui/theme';
 import { PALETTES, RADIUS, SPACING, TONES, type Tone } from '../../ui/tokens';
 
-const MAX_TOAST_WIDTH = 480;
+const MAX_TOAST_WIDTH = 520;
 /** Keeps a toast from covering the page at the largest text sizes. */
 export const MAX_TOAST_FONT_SCALE = 1.6;
 export const TOAST_SHADOW = '0 4px 16px #00000052';
