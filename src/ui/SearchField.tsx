@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { VERBATIM_INPUT_PROPS } from './TextField';
 import { createThemedStyles, useColors } from './theme';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
 import { TEXT_STYLES } from './typography';
 
 interface SearchFieldProps {
@@ -28,6 +28,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         placeholder={label}
         placeholderTextColor={colors.textMuted}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

@@ -15,10 +15,11 @@ type ListItem =
 
 interface EventListProps {
   events: readonly ScanEvent[];
+  header: ReactElement;
   onSelectEvent(event: ScanEvent): void;
 }
 
-export function EventList({ events, onSelectEvent }: EventListProps): ReactElement {
+export function EventList({ events, header, onSelectEvent }: EventListProps): ReactElement {
   const { clock } = useServices();
   const items = useMemo(() => createListItems(events, clock.getWallTimeMs()), [clock, events]);
 
@@ -37,6 +38,7 @@ export function EventList({ events, onSelectEvent }: EventListProps): ReactEleme
   return (
     <FlashList
       data={items}
+      ListHeaderComponent={header}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

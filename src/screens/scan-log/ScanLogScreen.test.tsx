@@ -50,7 +50,7 @@ test('lists the status, value, device and rule or reason of each scan, newest fi
   await openLog();
 
   expect(listRows()).toEqual([
-    'Duplicate, E280, Ring scanner · repeated 12 times',
+    'Duplicate, E280, 12 repeats · Ring scanner',
     'No target, BIN-42, Ring scanner, No target field',
     'Error, ABC, Ring scanner, Value rejected by rule',
     'Posted, 18.45 kg, Dock scale · Weight',

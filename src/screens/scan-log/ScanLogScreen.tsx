@@ -42,23 +42,20 @@ export function ScanLogScreen(): ReactElement {
     onPress: () => runAction(() => configuration.updateProfile({ logEnabled: true })),
   };
 
+  const banners = (
+    <View style={styles.banners}>
+      {hasWriteFailure && <Banner {...LOG_FAILURE_NOTICE} icon={TriangleAlert} />}
+      {!isLogEnabled && <Banner {...LOG_OFF_CONTENT} tone="accent" action={enableAction} />}
+    </View>
+  );
+
   return (
     <DetailScreen
       title="Scan log"
       actions={hasEvents && <LogActions events={events} />}
       isScrollable={!hasEvents}
     >
-      {hasEvents && hasWriteFailure && (
-        <View style={styles.banner}>
-          <Banner {...LOG_FAILURE_NOTICE} icon={TriangleAlert} />
-        </View>
-      )}
-      {hasEvents && !isLogEnabled && (
-        <View style={styles.banner}>
-          <Banner {...LOG_OFF_CONTENT} tone="accent" action={enableAction} />
-        </View>
-      )}
-      {hasEvents && <SearchableEventList events={events} />}
+      {hasEvents && <SearchableEventList events={events} header={banners} />}
       {!hasEvents && !isLogEnabled && (
         <EmptyState {...LOG_OFF_CONTENT} tone="neutral">
           <Button {...enableAction} />
@@ -70,7 +67,7 @@ export function ScanLogScreen(): ReactElement {
           title="No scans yet"
           message={`Your last ${MAX_SCAN_EVENT_COUNT} scans appear here, with what happened to each.`}
         >
-          <Button variant="tonal" label="Open the browser" onPress={() => openTab('Browser')} />
+          <Button variant="tonal" label="Open Browser" onPress={() => openTab('Browser')} />
         </EmptyState>
       )}
     </DetailScreen>
@@ -113,5 +110,5 @@ function LogActions({ events }: { events: readonly ScanEvent[] }): ReactElement 
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', marginRight: -SPACING.sm },
-  banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  banners: { gap: SPACING.sm },
 });

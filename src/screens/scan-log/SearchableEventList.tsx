@@ -19,11 +19,17 @@ import { EventList } from './EventList';
 const STATUS_FILTERS: { value: StatusFilter; name: string }[] = [
   { value: 'all', name: 'All' },
   { value: 'posted', name: 'Posted' },
-  { value: 'duplicate', name: 'Duplicate' },
   { value: 'failed', name: 'Failed' },
+  { value: 'duplicate', name: 'Duplicate' },
 ];
 
-export function SearchableEventList({ events }: { events: readonly ScanEvent[] }): ReactElement {
+interface SearchableEventListProps {
+  events: readonly ScanEvent[];
+  /** Scrolls with the events, so it cannot fill a short screen. */
+  header: ReactElement;
+}
+
+export function SearchableEventList({ events, header }: SearchableEventListProps): ReactElement {
   const [query, setQuery] = useState('');
   const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
   // The event outlives the sheet's closing animation, and its own eviction from the log.
@@ -64,6 +70,7 @@ export function SearchableEventList({ events }: { events: readonly ScanEvent[] }
         <EventList
           key={`${statusFilter}:${deferredQuery}`}
           events={eventsByFilter[statusFilter]}
+          header={header}
           onSelectEvent={openDetail}
         />
       ) : (
@@ -96,5 +103,5 @@ export function SearchableEventList({ events }: { events: readonly ScanEvent[] }
 const styles = StyleSheet.create({
   // Centers the message in the upper part, which the keyboard leaves visible.
   noMatch: { minHeight: '70%' },
-  controls: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  controls: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -31,9 +31,10 @@ export function describeRule({ ruleName, status }: ScanEvent): string | null {
   return ruleName ?? (status === 'posted' ? 'Focused field' : null);
 }
 
-/** Returns the second line of a row. */
+/** Returns the second line of a row. A count comes first, because the line is cut at its end. */
 export function summarizeEvent(event: ScanEvent): string {
   const { deviceName, repeatCount } = event;
-  const detail = repeatCount > 1 ? `repeated ${repeatCount} times` : describeRule(event);
-  return detail ? `${deviceName} · ${detail}` : deviceName;
+  if (repeatCount > 1) return `${repeatCount} repeats · ${deviceName}`;
+  const rule = describeRule(event);
+  return rule ? `${deviceName} · ${rule}` : deviceName;
 }
