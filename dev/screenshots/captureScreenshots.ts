@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
@@ -7,15 +7,18 @@ import { launchChromium } from '../../test/support/launchChromium';
 import { isPreviewServerRunning, startPreviewServer } from '../startPreviewServer';
 import { freezeTimers, openPreview, SCREEN_SIZES, type SizeName } from './openPreview';
 import { PreviewDriver } from './PreviewDriver';
+import { composeReadmeImage, README_IMAGES } from './readmeImages';
 import { DEMO_CONFIGURATION, type ScreenshotState } from './ScreenshotState';
 
 const STATES_DIRECTORY = path.join(__dirname, 'states');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const README_IMAGE_DIRECTORY = path.join(__dirname, '../../docs/images');
 const SETTLE_DELAY_MS = 250;
 
 const optionsSchema = z.object({
   size: z.array(z.enum(Object.keys(SCREEN_SIZES) as SizeName[])).default(['phone', 'tablet']),
   scheme: z.array(z.enum(['light', 'dark'])).default(['light', 'dark']),
+  readme: z.boolean().default(false),
 });
 
 type ColorSchemes = z.output<typeof optionsSchema>['scheme'];
@@ -35,6 +38,10 @@ async function loadStates(filters: string[]): Promise<ScreenshotState[]> {
   );
 }
 
+function getScreenshotPath(stateName: string, sizeName: SizeName, suffix: string): string {
+  return path.join(OUTPUT_DIRECTORY, `${stateName}-${sizeName}-${suffix}.png`);
+}
+
 async function captureState(
   browser: Browser,
   state: ScreenshotState,
@@ -49,7 +56,7 @@ async function captureState(
   } = state;
   const page = await openPreview(browser, sizeName, { scenario, shouldFailStorage });
   const saveScreenshot = (suffix: string): Promise<unknown> =>
-    page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-${sizeName}-${suffix}.png`) });
+    page.screenshot({ path: getScreenshotPath(name, sizeName, suffix) });
   try {
     await arrange?.(new PreviewDriver(page));
     await page.waitForTimeout(SETTLE_DELAY_MS);
@@ -69,12 +76,30 @@ async function captureState(
   }
 }
 
+async function updateReadmeImages(browser: Browser, states: ScreenshotState[]): Promise<void> {
+  mkdirSync(README_IMAGE_DIRECTORY, { recursive: true });
+  for (const image of README_IMAGES) {
+    const screenshotPaths: string[] = [];
+    for (const { stateName, colorScheme } of image.screens) {
+      const state = states.find(({ name }) => name === stateName);
+      if (!state) throw new Error(`${image.fileName} requires the missing state ${stateName}`);
+      await captureState(browser, state, image.sizeName, [colorScheme]);
+      screenshotPaths.push(getScreenshotPath(stateName, image.sizeName, colorScheme));
+    }
+    // A state that failed would leave a screenshot of an earlier run in the image.
+    if (process.exitCode) return;
+    const png = await composeReadmeImage(browser, image, screenshotPaths);
+    writeFileSync(path.join(README_IMAGE_DIRECTORY, image.fileName), png);
+  }
+}
+
 async function captureScreenshots(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       size: { type: 'string', multiple: true },
       scheme: { type: 'string', multiple: true },
+      readme: { type: 'boolean' },
     },
   });
   const options = optionsSchema.parse(values);
@@ -84,6 +109,7 @@ async function captureScreenshots(): Promise<void> {
   const browser = await launchChromium();
   const ownServer = (await isPreviewServerRunning()) ? null : await startPreviewServer('ignore');
   try {
+    if (options.readme) return await updateReadmeImages(browser, states);
     for (const state of states) {
       for (const sizeName of options.size)
         await captureState(browser, state, sizeName, options.scheme);
