@@ -9,7 +9,7 @@ import { RADIUS, SPACING, type ColorName } from './tokens';
 export function CodeChip({ text, color }: { text: string; color?: ColorName }): ReactElement {
   return (
     <View style={useStyles().chip}>
-      <Text variant="monoCaption" color={color} numberOfLines={1}>
+      <Text variant="monoCaption" color={color} numberOfLines={1} ellipsizeMode="middle">
         {text}
       </Text>
     </View>

@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconSource } from './Icon';
 import { RowContent, useRowStyles, type RowContentProps } from './RowContent';
 import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE } from './tokens';
 import { Touchable } from './Touchable';
 
 interface ListRowProps extends RowContentProps {
@@ -27,10 +28,12 @@ export function ListRow({
   ...contentProps
 }: ListRowProps): ReactElement {
   const rowStyles = useRowStyles();
+  // At large text sizes, a title and a value side by side would break inside words.
+  const isStacked = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE && !contentProps.subtitle;
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value !== undefined && (
+      <RowContent {...contentProps} {...(isStacked && { subtitle: value })} />
+      {value !== undefined && !isStacked && (
         <Text
           variant={isValueMono ? 'mono' : 'body'}
           color="textMuted"

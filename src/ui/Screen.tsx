@@ -25,7 +25,10 @@ interface ScreenProps {
 }
 
 /** Returns the props of a scroll view that draws a line below the header once it is scrolled. */
-function useScrollEdge(): Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle' | 'style'> {
+export function useScrollEdge(): Pick<
+  ScrollViewProps,
+  'onScroll' | 'scrollEventThrottle' | 'style'
+> {
   const styles = useStyles();
   const [isScrolled, setIsScrolled] = useState(false);
   return {

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
-import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
-import { createThemedStyles } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { Platform } from 'react-native';
+import { StepList } from '../../ui/StepList';
 
 const GUIDED_ACCESS = {
   title: 'Block Home with Guided Access',
@@ -28,33 +25,5 @@ const LOCK_TASK_MODE = {
 
 /** Only the operating system can keep the operator from leaving the app. */
 export function SystemLockSteps(): ReactElement {
-  const styles = useStyles();
-  const { title, steps, footer } = Platform.OS === 'android' ? LOCK_TASK_MODE : GUIDED_ACCESS;
-  return (
-    <Section title={title} footer={footer} isPadded>
-      {steps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
-          <View style={styles.number}>
-            <Text variant="label" color="accent">
-              {index + 1}
-            </Text>
-          </View>
-          <Text style={styles.text}>{step}</Text>
-        </View>
-      ))}
-    </Section>
-  );
+  return <StepList {...(Platform.OS === 'android' ? LOCK_TASK_MODE : GUIDED_ACCESS)} />;
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  number: {
-    minWidth: 24,
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.accentFill,
-  },
-  text: { flex: 1 },
-}));
