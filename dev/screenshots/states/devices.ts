@@ -1,5 +1,6 @@
 import { DEMO_DEVICES, DEMO_SCALE_PORT } from '../../demoConfiguration';
 import { FAKE_CLASSIC_ID } from '../../fakes/devices/FakeClassicBluetooth';
+import type { FakeNfcTag } from '../../fakes/devices/FakeNfcTag';
 import type { FaultName } from '../../simulator/Simulator';
 import type { PreviewDriver } from '../PreviewDriver';
 import { DEMO_CONFIGURATION, type ScreenshotState } from '../ScreenshotState';
@@ -9,11 +10,20 @@ const IMPORTED_READER = {
   name: 'Goods-in scanner at the north loading dock, gate 14',
   kind: 'ble',
 };
+const LONG_VALUE = 'PALLET-0123456789-AB'.repeat(10);
 const BEACONS = { name: 'Pallet tags', kind: 'beacon', beaconIdPrefix: '8B0CA750' };
 const PAIRED_READER = { name: 'Handheld', kind: 'bluetoothClassic', bleId: FAKE_CLASSIC_ID };
 
 function createScenario(...devices: Record<string, unknown>[]): ScreenshotState['scenario'] {
   return { configuration: { measurement: DEMO_CONFIGURATION.measurement, devices } };
+}
+
+/** Opens the demo site with one rule, which posts every reading. */
+function createScanningScenario(
+  ...devices: Record<string, unknown>[]
+): ScreenshotState['scenario'] {
+  const rules = [{ urlPattern: '*', selector: '#sku' }];
+  return { configuration: { ...DEMO_CONFIGURATION, devices, rules } };
 }
 
 function setFault(driver: PreviewDriver, faultName: FaultName): Promise<void> {
@@ -65,6 +75,24 @@ function createWriteState(
   });
 }
 
+/** Reads a tag that has `tagFields`. */
+function createReadState(
+  name: string,
+  tagFields: Partial<Pick<FakeNfcTag, 'isFormatted' | 'isRemovedDuringRead'>>,
+  expectedText: string,
+): ScreenshotState {
+  return createDetailState(`ndef-${name}`, nfc, async (driver) => {
+    await driver.evaluate(
+      ({ services }, fields) =>
+        void Object.assign(services.deviceServices.controls.nfc.tag, fields),
+      tagFields,
+    );
+    await driver.press('Read NDEF');
+    await presentTag(driver);
+    await driver.waitForText(expectedText);
+  });
+}
+
 async function writeTag(driver: PreviewDriver, text: string): Promise<void> {
   await driver.fill('Text to write', text);
   await driver.press('Write NDEF');
@@ -88,11 +116,12 @@ export const states: ScreenshotState[] = [
     async arrange(driver) {
       await setFault(driver, 'Bluetooth off');
       await driver.openTab('Devices');
+      await driver.waitForText('Turn it on to connect');
     },
   },
   {
     name: 'list',
-    scenario: createScenario(
+    scenario: createScanningScenario(
       scanner,
       meter,
       scale,
@@ -101,19 +130,27 @@ export const states: ScreenshotState[] = [
       IMPORTED_READER,
     ),
     async arrange(driver) {
-      await driver.openTab('Devices');
-      await driver.waitForText('82%');
+      await driver.waitForPage();
       await driver.evaluate(({ simulator }) => {
         simulator.sendBarcode('4006381333931');
         simulator.sendDistanceMeters(0.31433);
         simulator.sendRfidTag('E2801160600002084A1B3C4D');
-        simulator.setFault('Wi-Fi adapters unreachable', true);
       });
-      const failureNotice = await driver.waitForText('scans failed');
-      // A dismissed notice stays mounted above the top edge.
-      while (((await failureNotice.boundingBox())?.y ?? -1) >= 0)
-        await driver.page.waitForTimeout(250);
+      await driver.waitForText('Posted to SKU · UHF sled');
+      await driver.openTab('Devices');
+      await setFault(driver, 'Wi-Fi adapters unreachable');
+      await driver.waitForText('refused to connect');
       if (driver.isWide) await driver.press(/^DISTO/);
+    },
+  },
+  {
+    name: 'list-long-value',
+    scenario: createScanningScenario({ ...scanner, name: IMPORTED_READER.name }, uhfReader),
+    async arrange(driver) {
+      await driver.waitForPage();
+      await driver.scanBarcode(LONG_VALUE);
+      await driver.waitForText('Posted to SKU');
+      await driver.openTab('Devices');
     },
   },
   {
@@ -173,6 +210,15 @@ export const states: ScreenshotState[] = [
       DEMO_SCALE_PORT,
     );
   }),
+  createDetailState('test-long-value', scanner, async (driver) => {
+    await driver.press('Test read');
+    await driver.scanBarcode(LONG_VALUE);
+    await driver.waitForText('Parsed');
+  }),
+  createDetailState('prefix-and-suffix', scanner, async (driver) => {
+    await driver.press('Advanced');
+    await driver.press(/^Remove prefix/);
+  }),
   createDetailState('local-network-denied', scale, async (driver) => {
     await setFault(driver, 'Local network denied');
     await driver.waitForText('Open settings');
@@ -193,6 +239,29 @@ export const states: ScreenshotState[] = [
     await writeTag(driver, 'BIN-42');
     await driver.press('Read NDEF');
     await presentTag(driver);
+  }),
+  createReadState('empty', {}, 'No text or link'),
+  createReadState('read-failed', { isRemovedDuringRead: true }, 'Read failed'),
+  createReadState('not-formatted', { isFormatted: false }, 'not formatted'),
+  createDetailState('ndef-damaged', nfc, async (driver) => {
+    await driver.evaluate(({ services }) => {
+      services.deviceServices.controls.nfc.tag.message = Uint8Array.of(0xd1, 0x01, 0x20);
+    });
+    await driver.press('Read NDEF');
+    await presentTag(driver);
+    await driver.waitForText('damaged');
+  }),
+  createDetailState(
+    'ndef-no-reader',
+    { ...scanner, protocol: 'pn532', autoConnect: false },
+    async (driver) => {
+      await driver.press('Read NDEF');
+      await driver.waitForText('not responding');
+    },
+  ),
+  createDetailState('nfc-off', nfc, async (driver) => {
+    await setFault(driver, 'NFC off');
+    await driver.waitForText('NFC is off');
   }),
   createWriteState('written', 'BIN-42', 'Tag written'),
   createWriteState('read-only', 'BIN-42', 'Tag is read-only', 'Tag locked'),

@@ -95,7 +95,7 @@ export const states: ScreenshotState[] = [
   { name: 'empty', scenario: {}, arrange: (driver) => driver.openTab('Rules') },
   createState('list', RULES),
   createState('list-notes', PROBLEM_RULES),
-  createState('list-200', MANY_RULES, (driver) => driver.waitForText('door 200 of')),
+  createState('list-200', MANY_RULES, (driver) => driver.waitForText('door 20 of')),
   createState('list-dragging', RULES, async (driver) => {
     const row = driver.page.getByRole('button', { name: /^SKU, then quantity, / });
     await row.hover();
@@ -116,6 +116,19 @@ export const states: ScreenshotState[] = [
     await driver.fill('Value pattern', '(?<=SKU)\\d+');
     await driver.press('Save');
     await driver.waitForText(/^Lookbehind/);
+  }),
+  createState('editor-errors-target', RULES, async (driver) => {
+    await openSkuRule(driver);
+    await driver.fill('On pages matching', '');
+    await driver.fill('Send to field', '');
+    await driver.press('Save');
+    await driver.waitForText(/^Enter a URL pattern/);
+  }),
+  createState('editor-field-not-found', RULES, async (driver) => {
+    await openSkuRule(driver);
+    await driver.fill('Send to field', '#serial');
+    await driver.press('Save');
+    await driver.waitForText('Field not found');
   }),
   createState('editor-advanced', RULES, async (driver) => {
     await driver.press(/^Bin location, /);
@@ -154,8 +167,19 @@ export const states: ScreenshotState[] = [
     await testSample(driver, '4006381333931');
     await driver.waitForText('Filled “SKU”');
   }),
-  createState('test-rejected', RULES, async (driver) => {
+  createState('test-long-value', RULES, async (driver) => {
+    await openSkuRule(driver);
+    await testSample(driver, 'PALLET-0123456789-AB'.repeat(10));
+    await driver.waitForText('Filled “SKU”');
+  }),
+  createState('test-next-rule', RULES, async (driver) => {
     await driver.press(/^Bin location, /);
+    await testSample(driver, '4006381333931');
+    await driver.waitForText('Goes to the next rule');
+  }),
+  createState('test-rejected', RULES, async (driver) => {
+    await openSkuRule(driver);
+    await driver.fill('Value pattern', '^\\d{8}$');
     await testSample(driver, '4006381333931');
     await driver.waitForText('Value rejected by rule');
   }),

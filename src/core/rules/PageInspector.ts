@@ -18,6 +18,8 @@ export interface PickingState {
 
 export type RuleTestResult =
   | { status: 'rejected'; errorText: string }
+  /** The value does not fit, and `onMismatch` is `nextRule`. */
+  | { status: 'skipped' }
   | { status: 'noPage'; fields: FieldValue[] }
   | { status: 'failed'; fields: FieldValue[]; errorText: string; missingSelectors: string[] }
   | { status: 'filled'; fields: FieldValue[]; fieldLabel: string | null };
@@ -86,6 +88,9 @@ export class PageInspector {
   /** Fills the rule's fields from `sampleValue`, with no `afterAction` and no log event. */
   async testRule(rule: Rule, sampleValue: string): Promise<RuleTestResult> {
     const extraction = extractFields(rule, sampleValue);
+    if (extraction.kind === 'mismatch' && rule.onMismatch === 'nextRule') {
+      return { status: 'skipped' };
+    }
     if (extraction.kind !== 'extracted') {
       return { status: 'rejected', errorText: extraction.errorText };
     }

@@ -1,5 +1,6 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../ui/Banner';
 import { useRuntime } from '../common/AppContext';
@@ -26,7 +27,7 @@ export function BluetoothBanner(): ReactElement | null {
           tone="warning"
           icon={BluetoothOff}
           title="Bluetooth is off"
-          message="Turn it on in Control Center or Quick Settings."
+          message={`Turn it on in ${Platform.OS === 'android' ? 'Quick Settings' : 'the Settings app'}.`}
         />
       );
     case 'unsupported':

@@ -1,10 +1,9 @@
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactElement } from 'react';
 import { createListDetailNavigator } from '../../ui/createListDetailNavigator';
-import { EmptyState } from '../../ui/EmptyState';
 import { MeasurementScreen } from '../settings/MeasurementScreen';
 import { AddDeviceSheet } from './add/AddDeviceSheet';
 import { DeviceDetailScreen } from './detail/DeviceDetailScreen';
+import { DevicesPlaceholder } from './DevicesPlaceholder';
 import { DevicesScreen } from './list/DevicesScreen';
 import type { DevicesParamList } from './routes';
 
@@ -30,14 +29,7 @@ export function DevicesTab(): ReactElement {
             onAddDevice={() => setIsAdding(true)}
           />
         }
-        placeholder={
-          <EmptyState
-            icon={ScanBarcode}
-            tone="neutral"
-            title="No device selected"
-            message="Choose a device to test it or change its setup."
-          />
-        }
+        placeholder={<DevicesPlaceholder />}
       >
         <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
         <Stack.Screen name="Measurement" component={MeasurementScreen} />

@@ -41,7 +41,8 @@ export function describeProblem(status: DeviceStatus, monotonicTimeMs: number): 
   const { state, isLost, errorText, nextRetryTimeMs } = status;
   const cause = errorText ?? (isLost ? 'Connection lost.' : null);
   if (state === 'connected' || cause === null) return null;
+  if (state === 'connecting') return 'Trying again…';
   if (nextRetryTimeMs === null) return cause;
   const remainingSeconds = Math.max(1, Math.ceil((nextRetryTimeMs - monotonicTimeMs) / 1000));
-  return `${cause} Retrying in ${remainingSeconds}\u00a0s`;
+  return `${cause} Retrying in\u00a0${remainingSeconds}\u00a0s`;
 }

@@ -15,8 +15,9 @@ import { IconButton } from '../../ui/IconButton';
 import { RowContent } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
-import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../ui/tokens';
+import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 import { useRuntime } from '../common/AppContext';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 const QUALITY_TEXTS: Record<PickedField['quality'], string> = {
   stable: 'matches this field',
@@ -68,12 +69,13 @@ export function PickerFooter(): ReactElement | null {
   const { inspector } = useRuntime();
   const insets = useSafeAreaInsets();
   const picking = useStore(inspector.store, (state) => state.picking);
+  const selection = picking?.selection ?? null;
+  useAnnouncement(selection && describeSelection(selection));
   if (!picking) return null;
-  const { selection } = picking;
   return (
     <View style={[styles.footerBar, { paddingBottom: insets.bottom }]}>
       <View style={styles.footer}>
-        <View accessible aria-live="polite" style={styles.status}>
+        <View accessible style={styles.status}>
           <PickingStatus {...picking} />
         </View>
         <Button
@@ -93,7 +95,7 @@ function PickingStatus({ selection, fieldCount, hasBlockedFrame }: PickingState)
       <RowContent
         icon={Ban}
         iconTone="warning"
-        title="This form is in a blocked frame"
+        title={describeSelection('blockedFrame')}
         subtitle={BLOCKED_FRAME_TEXT}
       />
     );
@@ -113,7 +115,7 @@ function PickingStatus({ selection, fieldCount, hasBlockedFrame }: PickingState)
     <RowContent
       icon={TextCursorInput}
       iconTone={isStable ? 'accent' : 'warning'}
-      title={selection.label ?? 'Field without a label'}
+      title={describeSelection(selection)}
       subtitle={
         <View style={styles.selector}>
           <CodeChip text={selection.selector} />
@@ -124,6 +126,11 @@ function PickingStatus({ selection, fieldCount, hasBlockedFrame }: PickingState)
       }
     />
   );
+}
+
+function describeSelection(selection: PickedField | 'blockedFrame'): string {
+  if (selection === 'blockedFrame') return 'This form is in a blocked frame';
+  return selection.label ?? 'Field without a label';
 }
 
 function formatFieldCount(fieldCount: number | null): string {
@@ -150,6 +157,11 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  status: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  status: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   selector: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 }));

@@ -47,7 +47,7 @@ export function AboutScreen(): ReactElement {
         <ListRow
           icon={EyeOff}
           title="Passwords stay hidden"
-          subtitle="A scan into a password field is masked in the log. A badge reader can mask all of its scans."
+          subtitle="A scan into a password field is hidden in the log. For a badge reader, switch on Hide values."
         />
         <ListRow
           icon={KeyRound}

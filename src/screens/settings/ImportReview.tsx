@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { Configuration } from '../../core/configuration/Configuration';
 import { Banner } from '../../ui/Banner';
 import { useRuntime } from '../common/AppContext';
+import { needsPairing } from '../devices/deviceTraits';
 import { ConfigurationSummary } from './ConfigurationSummary';
 import { formatCount } from './settingDescriptions';
 import { UnpairedReadersBanner } from './UnpairedReadersBanner';
@@ -32,13 +33,20 @@ export function ImportReview({ fileName, imported }: ImportReviewProps): ReactEl
           tone="accent"
           icon={Lock}
           title="Kiosk mode starts right away"
-          message={hasPin ? 'Your current PIN exits it.' : 'You’ll be asked to set a PIN first.'}
+          message={describeKioskStart(hasPin, imported)}
         />
       )}
-      <UnpairedReadersBanner devices={imported.devices} />
       <ConfigurationSummary title={`In ${fileName}`} configuration={imported} />
+      <UnpairedReadersBanner devices={imported.devices} />
     </>
   );
+}
+
+function describeKioskStart(hasPin: boolean, { devices }: Configuration): string {
+  const pinText = hasPin ? 'Your current PIN exits it.' : 'You’ll be asked to set a PIN first.';
+  return devices.some(needsPairing)
+    ? `${pinText} To pair your readers, tap the top-right corner five times and enter the PIN.`
+    : pinText;
 }
 
 function describeReplacedRecords({ rules, devices }: Configuration): string {

@@ -33,7 +33,7 @@ export function SettingsForm<Input extends FieldValues, Output>({
   return (
     <DetailScreen
       title={title}
-      actions={<Button isCompact label="Save" isDisabled={isSubmitting} onPress={submitForm} />}
+      actions={<Button isCompact label="Save" isBusy={isSubmitting} onPress={submitForm} />}
     >
       {children(submitForm)}
     </DetailScreen>

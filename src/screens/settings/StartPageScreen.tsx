@@ -9,7 +9,8 @@ import { ActionRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useRuntime } from '../common/AppContext';
-import { useOpenPageUrl } from '../rules/useOpenPageUrl';
+import { useOpenPageUrl } from '../common/useOpenPageUrl';
+import { describeStartPage } from './settingDescriptions';
 import { SettingsForm } from './SettingsForm';
 
 export function StartPageScreen(): ReactElement {
@@ -40,7 +41,7 @@ export function StartPageScreen(): ReactElement {
             control={form.control}
             name="startUrl"
             label="Web address"
-            placeholder="wms.example.com/receiving"
+            placeholder="Blank page"
             hint={describeTypedAddress(typedAddress)}
             isTechnical
             inputMode="url"
@@ -48,7 +49,7 @@ export function StartPageScreen(): ReactElement {
             onSubmitEditing={submitForm}
           />
           {openPageUrl !== null && openPageUrl !== parseAddress(typedAddress) && (
-            <Section footer={openPageUrl}>
+            <Section footer={describeStartPage({ startUrl: openPageUrl })}>
               <ActionRow
                 icon={Globe}
                 title="Use the open page"
@@ -65,5 +66,7 @@ export function StartPageScreen(): ReactElement {
 /** Shows the full URL where it differs from the text, so that the chosen scheme is no surprise. */
 function describeTypedAddress(typedAddress: string): string {
   const url = parseAddress(typedAddress);
-  return url === null || url === typedAddress ? 'Leave empty for a blank page.' : `Opens ${url}`;
+  return url === null || url === typedAddress
+    ? 'Such as wms.example.com/receiving, or empty for a blank page.'
+    : `Opens ${url}`;
 }

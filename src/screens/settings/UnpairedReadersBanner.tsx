@@ -2,7 +2,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type { ComponentProps, ReactElement } from 'react';
 import type { Device } from '../../core/configuration/schemas/deviceSchema';
 import { Banner } from '../../ui/Banner';
-import { isBluetoothReader } from '../devices/detail/deviceTraits';
+import { needsPairing } from '../devices/deviceTraits';
 import { formatCount, formatNames } from './settingDescriptions';
 
 interface UnpairedReadersBannerProps extends Pick<ComponentProps<typeof Banner>, 'action'> {
@@ -14,9 +14,7 @@ export function UnpairedReadersBanner({
   devices,
   action,
 }: UnpairedReadersBannerProps): ReactElement | null {
-  const unpairedDevices = devices.filter(
-    (device) => isBluetoothReader(device) && device.bleId === null,
-  );
+  const unpairedDevices = devices.filter(needsPairing);
   if (unpairedDevices.length === 0) return null;
   return (
     <Banner

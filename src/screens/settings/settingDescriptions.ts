@@ -22,7 +22,7 @@ export function formatNames(records: readonly { name: string }[]): string | unde
   return [...names, ...(omittedCount > 0 ? [`${omittedCount}\u00A0more`] : [])].join(' · ');
 }
 
-export function describeStartPage({ startUrl }: Profile): string {
+export function describeStartPage({ startUrl }: Pick<Profile, 'startUrl'>): string {
   if (startUrl === '') return 'Blank page';
   const address = startUrl.replace(/^https?:\/\/|\/$/g, '');
   return address.length > MAX_ADDRESS_LENGTH ? `${address.slice(0, MAX_ADDRESS_LENGTH)}…` : address;

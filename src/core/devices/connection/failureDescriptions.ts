@@ -30,7 +30,7 @@ export const FAILURE_DESCRIPTIONS: Record<ConnectionFailure, FailureDescription>
   nfcAbsent: { errorText: 'This device has no NFC. Use an external reader.', recovery: 'setup' },
   needsPairing: { errorText: 'Choose the reader to use with this device.', recovery: 'setup' },
   needsCharacteristic: {
-    errorText: 'Choose the characteristic that sends the readings.',
+    errorText: 'Choose the channel that sends the readings.',
     recovery: 'setup',
   },
   noCharacteristic: {

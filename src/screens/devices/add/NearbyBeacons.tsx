@@ -1,5 +1,6 @@
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { ListRow } from '../../../ui/ListRow';
 import { useRuntime } from '../../common/AppContext';
@@ -22,7 +23,11 @@ export function NearbyBeacons({ onChoose }: { onChoose(beaconId: string): void }
   return (
     <SearchSection
       title="Nearby tags"
-      hint="Bring a tag close. iPhones and iPads see Eddystone tags, but not iBeacons."
+      hint={
+        Platform.OS === 'ios'
+          ? 'Bring an Eddystone tag close. This device can’t see iBeacons.'
+          : 'Bring a tag close.'
+      }
       rows={rows}
     />
   );

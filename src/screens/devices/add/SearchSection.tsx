@@ -1,7 +1,7 @@
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../ui/Button';
 import { ListRow } from '../../../ui/ListRow';
@@ -68,7 +68,9 @@ export function SearchSection({ title, hint, rows }: SearchSectionProps): ReactE
           icon={isSearching ? BluetoothSearching : SearchX}
           iconTone={isSearching ? 'accent' : 'neutral'}
           title={isSearching ? 'Looking nearby…' : 'Nothing found'}
-          subtitle={isSearching ? hint : `${hint} On Android, turn on Location too.`}
+          subtitle={
+            !isSearching && Platform.OS === 'android' ? `${hint} Turn on Location too.` : hint
+          }
         />
       )}
     </Section>

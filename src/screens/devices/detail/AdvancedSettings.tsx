@@ -10,7 +10,7 @@ import { STREAM_KIND_OPTIONS } from '../form/choiceOptions';
 import type { DeviceEdit } from '../form/DeviceFormSheet';
 import { useUpdateDevice } from '../useUpdateDevice';
 import { CharacteristicChooser } from './CharacteristicChooser';
-import { isBleReader, isStreamDevice } from './deviceTraits';
+import { isBleReader, isStreamDevice } from '../deviceTraits';
 
 interface AdvancedSettingsProps {
   device: Device;

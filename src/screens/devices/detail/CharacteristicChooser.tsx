@@ -23,8 +23,8 @@ export function CharacteristicChooser({
 
   return (
     <ChoiceList
-      title="Characteristic"
-      footer="This reader sends on several channels. Choose one and run a test read. If nothing arrives, choose the next under Advanced."
+      title="Channel (Bluetooth characteristic)"
+      footer="Choose one and run a test read. If nothing arrives, choose the next under Advanced."
       options={characteristics.map(({ serviceUuid, charUuid }, index) => ({
         value: index,
         icon: Bluetooth,

@@ -31,7 +31,10 @@ export function ConnectionCard({
   const { label, tone } = getStatusAppearance(device, status);
   const { state, failure, batteryPercent, nextRetryTimeMs } = status;
   const isKeyboard = device.kind === 'keyboard';
-  const isOpen = state === 'connected' || state === 'connecting';
+  // Covers the attempts too, so that the buttons stay in position between them.
+  const isRetrying = nextRetryTimeMs !== null || (state === 'connecting' && status.isLost);
+  const isOpen = state === 'connected' || (state === 'connecting' && !isRetrying);
+  const needsPermission = failure === 'bluetoothDenied' || failure === 'localNetworkDenied';
   const connectDevice = (): void => devices.connectDevice(device.id);
   const disconnectDevice = (): void => devices.disconnectDevice(device.id);
 
@@ -56,6 +59,7 @@ export function ConnectionCard({
             isCompact
             label={isOpen ? 'Disconnect' : 'Connect'}
             variant={isOpen ? 'tonal' : 'filled'}
+            isDisabled={isRetrying && state === 'connecting'}
             onPress={isOpen ? disconnectDevice : connectDevice}
             style={styles.button}
           />
@@ -70,11 +74,28 @@ export function ConnectionCard({
         </>
       )}
       {failure === 'needsPairing' && <Button label="Choose reader" onPress={onChooseReader} />}
-      {(failure === 'bluetoothDenied' || failure === 'localNetworkDenied') && (
-        <Button label="Open settings" variant="tonal" onPress={openSettings} />
-      )}
-      {nextRetryTimeMs !== null && (
-        <Button label="Stop retrying" variant="tonal" tone="neutral" onPress={disconnectDevice} />
+      {(needsPermission || isRetrying) && (
+        <View style={styles.row}>
+          {needsPermission && (
+            <Button
+              isCompact
+              label="Open settings"
+              variant="tonal"
+              onPress={openSettings}
+              style={styles.button}
+            />
+          )}
+          {isRetrying && (
+            <Button
+              isCompact
+              label="Stop retrying"
+              variant="tonal"
+              tone="neutral"
+              onPress={disconnectDevice}
+              style={styles.button}
+            />
+          )}
+        </View>
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEMO_DEVICES } from '../../../../dev/demoConfiguration';
 import { FAKE_BLE_IDS } from '../../../../dev/fakes/devices/fakeBleReaders';
 import { renderDeviceDetail } from '../../../../test/support/renderDeviceDetail';
@@ -85,4 +85,15 @@ describe('Forget', () => {
     expect(screen.getByText('Add a reader to start.')).toBeOnTheScreen();
     expect(screen.queryByText('Forget device')).toBeNull();
   });
+});
+
+test('keeps Stop retrying on screen during a retry attempt', async () => {
+  const app = await renderDeviceDetail(scanner);
+
+  await act(() => app.simulator.setFault('Scanner lost', true));
+  await app.advanceByMs(3000);
+
+  expect(screen.getByText('Trying again…')).toBeOnTheScreen();
+  await app.pressControl('Stop retrying');
+  expect(screen.getByRole('button', { name: 'Connect' })).toBeEnabled();
 });

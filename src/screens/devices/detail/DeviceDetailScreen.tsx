@@ -7,6 +7,7 @@ import { ActionRow } from '../../../ui/ListRow';
 import { DetailScreen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { useRuntime } from '../../common/AppContext';
+import { needsSetup } from '../connectionStatus';
 import { DeviceFormSheet, type DeviceEdit } from '../form/DeviceFormSheet';
 import type { DevicesParamList } from '../routes';
 import { useDeviceStatus } from '../useDeviceStatus';
@@ -54,7 +55,9 @@ function DeviceDetail({ device, isNew }: { device: Device; isNew: boolean }): Re
       {status.inventory && (
         <InventorySection deviceId={device.id} isRunning={status.inventory === 'running'} />
       )}
-      <TestReadSection device={device} status={status} shouldStart={isNew} />
+      {!needsSetup(status) && (
+        <TestReadSection device={device} status={status} shouldStart={isNew} />
+      )}
       {hasNdef && <NdefSection deviceId={device.id} />}
       <SetupSection device={device} onEdit={setEdit} onChooseReader={chooseReader} />
       <AdvancedSettings device={device} status={status} onEdit={setEdit} />

@@ -4,6 +4,7 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import type { ReactNode } from 'react';
 import type { NdefErrorCode } from '../../../core/devices/ndef/NdefTagAccess';
 import { Banner } from '../../../ui/Banner';
+import { useAnnouncement } from '../../common/useAnnouncement';
 import { LabeledValue } from './LabeledValue';
 import type { NdefOutcome } from './useNdefOperation';
 
@@ -17,25 +18,38 @@ const RECOVERY_HINTS: Partial<Record<NdefErrorCode, string>> = {
   readerUnavailable: 'Check that it’s on and connected.',
 };
 
+function describeOutcome(outcome: NdefOutcome): string {
+  if (outcome.phase === 'failed') return outcome.error.message;
+  if (outcome.phase === 'written') return 'Tag written';
+  return outcome.records.map(({ payload }) => payload).join(', ') || 'No text or link on this tag';
+}
+
 export function NdefOutcomeView({ outcome }: { outcome: NdefOutcome }): ReactNode {
+  const title = describeOutcome(outcome);
+  useAnnouncement(title);
   if (outcome.phase === 'failed') {
-    const { message, code } = outcome.error;
-    return (
-      <Banner tone="danger" icon={CircleAlert} title={message} message={RECOVERY_HINTS[code]} />
-    );
+    const hint = RECOVERY_HINTS[outcome.error.code];
+    return <Banner tone="danger" icon={CircleAlert} title={title} message={hint} />;
   }
   if (outcome.phase === 'written') {
     return (
       <Banner
         tone="success"
         icon={CircleCheck}
-        title="Tag written"
+        title={title}
         message="It was read back and matches."
       />
     );
   }
   if (outcome.records.length === 0) {
-    return <Banner tone="neutral" icon={Nfc} title="No text or link on this tag" />;
+    return (
+      <Banner
+        tone="neutral"
+        icon={Nfc}
+        title={title}
+        message="Write one below, or use Test read to see its ID."
+      />
+    );
   }
   return outcome.records.map(({ kind, payload }, index) => (
     <LabeledValue

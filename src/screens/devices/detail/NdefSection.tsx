@@ -55,7 +55,7 @@ export function NdefSection({ deviceId }: { deviceId: string }): ReactElement {
           control={control}
           name="payload"
           label={kind === 'text' ? 'Text to write' : 'Link to write'}
-          placeholder={kind === 'text' ? 'BIN-42' : 'https://'}
+          placeholder={kind === 'uri' ? 'https://' : undefined}
           keyboardType={kind === 'text' ? 'default' : 'url'}
           hint="Replaces everything on the tag."
           editable={states.write.phase !== 'waiting'}

@@ -15,7 +15,7 @@ import {
 } from '../form/choiceOptions';
 import type { DeviceEdit } from '../form/DeviceFormSheet';
 import { useUpdateDevice } from '../useUpdateDevice';
-import { isBluetoothReader, isStreamDevice } from './deviceTraits';
+import { isBluetoothReader, isStreamDevice } from '../deviceTraits';
 import { MeasurementRow } from './MeasurementRow';
 
 /** The built-in chip delivers a UID or an NDEF message, which no other parser takes. */

@@ -11,6 +11,7 @@ import { CodeBlock } from '../../../ui/CodeChip';
 import { FieldMessage } from '../../../ui/Field';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useAnnouncement } from '../../common/useAnnouncement';
 import { WEIGHT_UNIT_OPTIONS } from '../form/choiceOptions';
 import { useUpdateDevice } from '../useUpdateDevice';
 import { LabeledValue } from './LabeledValue';
@@ -23,8 +24,9 @@ interface TestReadResultProps {
 
 export function TestReadResult({ device, reading, testRead }: TestReadResultProps): ReactElement {
   const { keyIntervalMs, suggestedMaxKeyIntervalMs } = testRead;
+  useAnnouncement(reading.kind === 'value' ? `Read ${reading.parsedValue}` : reading.errorText);
   return (
-    <View aria-live="polite" style={styles.result}>
+    <View style={styles.result}>
       {reading.kind === 'value' ? (
         <LabeledValue label="Parsed" value={reading.parsedValue} unit={reading.unit} />
       ) : (
@@ -93,7 +95,7 @@ function KeyInterval({ device, intervalMs, suggestedMs }: KeyIntervalProps): Rea
       message={
         suggestedMs === null
           ? 'This is as slow as typing. Shorten the delay between keys on the scanner.'
-          : `A page would take this for typing, because the limit is ${device.maxKeyIntervalMs} ms.`
+          : `A page would take this for typing, because the limit is ${device.maxKeyIntervalMs}\u00a0ms.`
       }
       action={
         suggestedMs === null

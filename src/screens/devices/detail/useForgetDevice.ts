@@ -14,7 +14,7 @@ function describeConsequences(device: Device, ruleNames: string[]): string {
   const lines = ruleNames.slice(0, MAX_LISTED_RULE_COUNT).map((name) => `• ${name}`);
   if (ruleNames.length > lines.length) lines.push(`and ${ruleNames.length - lines.length} more`);
   const subject = ruleNames.length === 1 ? 'This rule' : `These ${ruleNames.length} rules`;
-  return `${deviceText} ${subject} will be turned off:\n\n${lines.join('\n')}`;
+  return `${deviceText} ${subject} will be switched off:\n\n${lines.join('\n')}`;
 }
 
 /** Returns a function that asks for confirmation, naming the affected rules, and forgets `device`. */
@@ -28,7 +28,7 @@ export function useForgetDevice(device: Device): () => Promise<void> {
       .rules.filter((rule) => rule.enabled && rule.sourceDeviceId === device.id)
       .map((rule) => rule.name);
     const isConfirmed = await dialogs.askConfirmation({
-      title: `Forget ${device.name}?`,
+      title: `Forget “${device.name}”?`,
       message: describeConsequences(device, ruleNames),
       confirmLabel: 'Forget',
       isDestructive: true,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Device } from '../../../core/configuration/schemas/deviceSchema';
 import { Card, Divider } from '../../../ui/Card';
@@ -8,7 +8,6 @@ import { MonoValue } from '../../../ui/MonoValue';
 import { useRowStyles } from '../../../ui/RowContent';
 import { StatusPill } from '../../../ui/StatusPill';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { useRuntime, useServices } from '../../common/AppContext';
@@ -18,6 +17,9 @@ import { describeDevice, getDeviceIcon } from '../deviceLabels';
 import { useDeviceStatus, usePeriodicRender, useProblemText } from '../useDeviceStatus';
 import { formatLastReadTime, MINUTE_MS } from './formatLastReadTime';
 
+/** The battery level wraps below the last read when less than this width would remain. */
+const MIN_ACTIVITY_WIDTH = 190;
+
 interface DeviceCardProps {
   device: Device;
   isSelected: boolean;
@@ -25,8 +27,8 @@ interface DeviceCardProps {
 }
 
 export function DeviceCard({ device, isSelected, onPress }: DeviceCardProps): ReactElement {
-  const styles = useStyles();
   const rowStyles = useRowStyles();
+  const { fontScale } = useWindowDimensions();
   const status = useDeviceStatus(device.id);
   const problemText = useProblemText(status);
   const appearance = getStatusAppearance(device, status);
@@ -42,13 +44,13 @@ export function DeviceCard({ device, isSelected, onPress }: DeviceCardProps): Re
   ];
 
   return (
-    <Card style={isSelected && styles.selectedCard}>
+    <Card>
       <Touchable
         role="button"
         aria-label={labelParts.filter(Boolean).join(', ')}
         aria-selected={isSelected}
         onPress={() => onPress()}
-        style={styles.content}
+        style={[styles.content, isSelected && rowStyles.selected]}
         pressedStyle={rowStyles.pressed}
       >
         <View style={styles.row}>
@@ -66,8 +68,8 @@ export function DeviceCard({ device, isSelected, onPress }: DeviceCardProps): Re
           </View>
         </View>
         <Divider />
-        <View style={styles.row}>
-          <View style={styles.activity}>
+        <View style={styles.footer}>
+          <View style={[styles.activity, { flexBasis: MIN_ACTIVITY_WIDTH * fontScale }]}>
             {problemText === null ? (
               <LastRead deviceId={device.id} />
             ) : (
@@ -84,7 +86,6 @@ export function DeviceCard({ device, isSelected, onPress }: DeviceCardProps): Re
 }
 
 function LastRead({ deviceId }: { deviceId: string }): ReactElement {
-  const styles = useStyles();
   const { clock } = useServices();
   const lastRead = useStore(useRuntime().devices.store, (state) => state.lastReads[deviceId]);
   usePeriodicRender(lastRead ? MINUTE_MS / 2 : null);
@@ -108,14 +109,20 @@ function LastRead({ deviceId }: { deviceId: string }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  selectedCard: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: 14, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  // The pill wraps below the name when less than this width would remain.
-  name: { flexGrow: 1, flexBasis: 84 },
-  activity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  // A long name takes the whole line, and the pill wraps below it.
+  name: { flexGrow: 1, flexShrink: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  activity: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   problem: { flex: 1 },
   time: { flexShrink: 0, maxWidth: '60%' },
-}));
+});

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { DEMO_DEVICES } from '../../../../dev/demoConfiguration';
 import { renderApp } from '../../../../test/support/renderApp';
 
@@ -46,15 +46,16 @@ test('shows the last read and how long ago it was', async () => {
   await act(() => app.simulator.sendBarcode('A-100'));
   await app.advanceByMs(200);
   await app.advanceByMs(4 * 60_000);
-  expect(screen.getByText('A-100')).toBeOnTheScreen();
-  expect(screen.getByText('· 4 min ago')).toBeOnTheScreen();
+  const card = within(screen.getByRole('button', { name: /^Ring scanner/ }));
+  expect(card.getByText('A-100')).toBeOnTheScreen();
+  expect(card.getByText('· 4 min ago')).toBeOnTheScreen();
 });
 
 test('counts down to the next connection attempt', async () => {
   const app = await renderDevices(scale);
   await act(() => app.simulator.setFault('Wi-Fi adapters unreachable', true));
   await app.advanceByMs(2000);
-  expect(screen.getByText(/refused.*Retrying in 5\ss/)).toBeOnTheScreen();
+  expect(screen.getByText(/refused.*Retrying in\s5\ss/)).toBeOnTheScreen();
   await app.advanceByMs(1000);
-  expect(screen.getByText(/Retrying in 4\ss/)).toBeOnTheScreen();
+  expect(screen.getByText(/Retrying in\s4\ss/)).toBeOnTheScreen();
 });

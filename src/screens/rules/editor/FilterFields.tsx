@@ -39,7 +39,7 @@ export function FilterFields(): ReactElement {
         <IntegerField
           name="captureGroup"
           label="Capture group"
-          hint="0 sends the whole match, 1 the first part in brackets."
+          hint="0 sends the whole match, 1 the first part in parentheses."
         />
       ) : null}
     </>

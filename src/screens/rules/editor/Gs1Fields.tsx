@@ -84,7 +84,7 @@ function Gs1Target({ initialAi, index, onRemove }: Gs1TargetProps): ReactElement
             control={control}
             name={`gs1Targets.${index}.ai`}
             label="Application identifier"
-            hint="The number in brackets under the barcode."
+            hint="The number in parentheses under the barcode."
             keyboardType="number-pad"
             isTechnical
           />
@@ -92,7 +92,7 @@ function Gs1Target({ initialAi, index, onRemove }: Gs1TargetProps): ReactElement
         <SelectorField
           name={`gs1Targets.${index}.selector`}
           label={`${name} field`}
-          isLabelHidden
+          isLabelHidden={namedAi !== undefined}
         />
       </View>
     </View>

@@ -211,6 +211,17 @@ describe('Test', () => {
     expect(screen.getByText('Value rejected by rule')).toBeOnTheScreen();
     expect(editor.page.commands.map(({ type }) => type)).not.toContain('deliver');
   });
+
+  test('says that a sample goes to the next rule when other values are passed on', async () => {
+    const editor = await openEditor({
+      rule: { ...sku, valueRegex: '^BIN-', onMismatch: 'nextRule' },
+    });
+    await editor.fill('Sample value', 'ABC');
+
+    await editor.press('Test');
+
+    expect(screen.getByText('Goes to the next rule')).toBeOnTheScreen();
+  });
 });
 
 test('tells whether the URL pattern matches the open page', async () => {

@@ -14,7 +14,7 @@ import { useRuntime, useServices } from '../../common/AppContext';
 import { useDiscardConfirmation } from '../../common/useDiscardConfirmation';
 import type { RulesParamList } from '../routes';
 import { useDeleteRule } from '../useDeleteRule';
-import { useOpenPageUrl } from '../useOpenPageUrl';
+import { useOpenPageUrl } from '../../common/useOpenPageUrl';
 import { AdvancedFields } from './AdvancedFields';
 import { FilterFields } from './FilterFields';
 import { convertToFormValues, createDraftRule, ruleResolver } from './ruleForm';

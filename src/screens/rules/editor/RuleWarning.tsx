@@ -35,7 +35,7 @@ export function RuleWarning(): ReactElement | null {
     <Banner
       tone="warning"
       icon={TriangleAlert}
-      title="Hidden by an earlier rule"
+      title="This rule gets no scans"
       message={`${describeHidingRule(hidingRule)} Save, then move this rule up in the list.`}
     />
   );

@@ -9,7 +9,7 @@ import type { FieldProps } from '../../../ui/Field';
 import { FormTextField } from '../../../ui/FormTextField';
 import { useRuntime, useServices } from '../../common/AppContext';
 import { useOpenTab } from '../../common/routes';
-import { useOpenPageUrl } from '../useOpenPageUrl';
+import { useOpenPageUrl } from '../../common/useOpenPageUrl';
 import type { SelectorFieldName } from './ruleForm';
 
 interface SelectorFieldProps extends Pick<FieldProps, 'label' | 'isLabelHidden' | 'hint'> {

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import type { FieldProps } from '../../../ui/Field';
 import { FormTextField } from '../../../ui/FormTextField';
 import { SPACING } from '../../../ui/tokens';
-import { useOpenPageUrl } from '../useOpenPageUrl';
+import { useOpenPageUrl } from '../../common/useOpenPageUrl';
 
 export function UrlPatternField(): ReactElement {
   const { control, setValue } = useFormContext<Rule>();

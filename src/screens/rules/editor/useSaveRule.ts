@@ -4,7 +4,7 @@ import { INVALID_SELECTOR_TEXT } from '../../../core/rules/selectorSyntax';
 import { matchesUrlPattern } from '../../../core/rules/urlPattern';
 import { useRuntime, useServices } from '../../common/AppContext';
 import { useRunAction } from '../../common/useRunAction';
-import { useOpenPageUrl } from '../useOpenPageUrl';
+import { useOpenPageUrl } from '../../common/useOpenPageUrl';
 import { useSourceDevices } from '../useSourceDevices';
 import { listSelectorFields } from './ruleForm';
 

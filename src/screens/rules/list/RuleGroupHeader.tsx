@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Link from 'lucide-react-native/icons/link';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import { Icon } from '../../../ui/Icon';
 import { MonoValue } from '../../../ui/MonoValue';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
-import { useOpenPageUrl } from '../useOpenPageUrl';
+import { useOpenPageUrl } from '../../common/useOpenPageUrl';
 
 export const RuleGroupHeader = memo(function RuleGroupHeader({
   urlPattern,
@@ -25,9 +26,12 @@ export const RuleGroupHeader = memo(function RuleGroupHeader({
         />
       </View>
       {pageUrl !== null && matchesUrlPattern(urlPattern, pageUrl) && (
-        <Text variant="caption" color="success">
-          Matches open page
-        </Text>
+        <View style={styles.match}>
+          <Icon source={Check} size={14} color="success" />
+          <Text variant="caption" color="success">
+            Matches open page
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -43,5 +47,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
-  pattern: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  match: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  pattern: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
 });

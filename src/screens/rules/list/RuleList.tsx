@@ -6,6 +6,7 @@ import type { Rule } from '../../../core/configuration/schemas/ruleSchema';
 import { findHidingRules } from '../../../core/rules/findHidingRules';
 import { groupRules, moveRule } from '../../../core/rules/ruleOrder';
 import { useListDetail } from '../../../ui/ListDetailContext';
+import { useScrollEdge } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { MOTION_DURATION_MS, SPACING } from '../../../ui/tokens';
 import { useRuntime } from '../../common/AppContext';
@@ -13,7 +14,7 @@ import { useRunAction } from '../../common/useRunAction';
 import type { RulesParamList } from '../routes';
 import { RuleGroupHeader } from './RuleGroupHeader';
 import { RuleRow, type RuleRowProps } from './RuleRow';
-import { useIncrementalCount } from './useIncrementalCount';
+import { useMountedCount } from './useMountedCount';
 
 /** Headers are items of the one sortable list, so that a rule can be dragged past other groups. */
 type ListItem = { key: string; urlPattern: string } | { key: string; row: RuleRowProps };
@@ -23,6 +24,7 @@ export function RuleList({ rules }: { rules: readonly Rule[] }): ReactElement {
   const { selectedRoute } = useListDetail<RulesParamList>();
   const runAction = useRunAction();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollEdgeProps = useScrollEdge();
   const isMotionReduced = useReducedMotion();
   const [resetCount, setResetCount] = useState(0);
 
@@ -34,7 +36,7 @@ export function RuleList({ rules }: { rules: readonly Rule[] }): ReactElement {
     const headers = position.isFirstInGroup ? [{ key: `header:${id}`, urlPattern }] : [];
     return [...headers, { key: id, row }];
   });
-  const mountedCount = useIncrementalCount(items.length);
+  const { mountedCount, recordScroll } = useMountedCount(items.length);
 
   async function saveDraggedOrder(drag: SortableGridDragEndParams<ListItem>): Promise<void> {
     if (drag.fromIndex === drag.toIndex) return;
@@ -47,7 +49,15 @@ export function RuleList({ rules }: { rules: readonly Rule[] }): ReactElement {
   }
 
   return (
-    <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+    <Animated.ScrollView
+      {...scrollEdgeProps}
+      ref={scrollViewRef}
+      onScroll={(event) => {
+        scrollEdgeProps.onScroll?.(event);
+        recordScroll(event.nativeEvent);
+      }}
+      contentContainerStyle={styles.content}
+    >
       <Sortable.Grid
         key={resetCount}
         data={items.slice(0, mountedCount)}

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { FieldMessage } from '../../../ui/Field';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
+
+/** The button wraps below the message when less than this width would remain. */
+const MIN_MESSAGE_WIDTH = 160;
 
 interface RuleNoteProps {
   text: string;
@@ -21,9 +24,10 @@ export function RuleNote({
   onPress,
 }: RuleNoteProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.note}>
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <FieldMessage text={text} tone="warning" />
       </View>
       <Button
@@ -49,5 +53,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.warningFill,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, padding: SPACING.sm },
+  message: { flexGrow: 1, flexShrink: 1, padding: SPACING.sm },
 }));

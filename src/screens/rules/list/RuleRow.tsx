@@ -67,7 +67,7 @@ export const RuleRow = memo(function RuleRow({
           onPress={openEditor}
           style={styles.texts}
         >
-          <Text variant="headline" color={rule.enabled ? 'text' : 'textMuted'} numberOfLines={2}>
+          <Text variant="headline" color={rule.enabled ? 'text' : 'textMuted'} numberOfLines={3}>
             {rule.name}
           </Text>
           <RuleSummary parts={summaryParts} isMuted={!rule.enabled} />
@@ -81,7 +81,7 @@ export const RuleRow = memo(function RuleRow({
       </View>
       {hidingRule && (
         <RuleNote
-          text={`Never used: ${describeHidingRule(hidingRule)}`}
+          text={`Gets no scans: ${describeHidingRule(hidingRule)}`}
           actionLabel="Move up"
           actionDescription={`Move ${rule.name} above ${hidingRule.name}`}
           onPress={() => moveAbove(hidingRule)}

@@ -64,7 +64,7 @@ test('moves a hidden rule above the rule that hides it', async () => {
   await app.advanceByMs(0);
 
   expect(app.listRules().map(({ id }) => id)).toEqual(['bin', 'sku', 'all']);
-  expect(screen.queryByText(/^Never used/)).toBeNull();
+  expect(screen.queryByText(/^Gets no scans/)).toBeNull();
 });
 
 test('keeps a rule with a forgotten device from being switched on', async () => {
@@ -94,4 +94,25 @@ test('keeps the edits of a rule that is switched off beside its editor', async (
   await app.advanceByMs(0);
 
   expect(app.listRules()).toMatchObject([{ name: 'Item', enabled: false }]);
+});
+
+test('mounts more of a long list when it is scrolled to its end', async () => {
+  const rules = Array.from({ length: 40 }, (_, index) => ({
+    name: `Door ${index + 1}`,
+    urlPattern: '*',
+    selector: '#door',
+    enabled: false,
+  }));
+  await renderRules(rules);
+  expect(screen.queryByRole('switch', { name: 'Door 40' })).toBeNull();
+
+  await fireEvent.scroll(screen.getByText(/^The first matching rule wins/), {
+    nativeEvent: {
+      contentOffset: { y: 1500 },
+      contentSize: { height: 2200 },
+      layoutMeasurement: { height: 700 },
+    },
+  });
+
+  expect(screen.getByRole('switch', { name: 'Door 40' })).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ export function RulesScreen(): ReactElement {
         <EmptyState
           icon={Crosshair}
           title="No rules yet; scans go to the focused field."
-          message="Open your page in the Browser. Then create a rule and pick its field."
+          message="A rule sends each scan to the field that you pick on your page, without a tap."
         >
           <Button {...buttonProps} />
         </EmptyState>

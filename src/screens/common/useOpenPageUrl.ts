@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useRuntime } from '../common/AppContext';
+import { useRuntime } from './AppContext';
 
 /** Returns the Browser's URL, or `null` on a blank or failed page. */
 export function useOpenPageUrl(): string | null {

@@ -1,4 +1,4 @@
-import type { Device } from '../../../core/configuration/schemas/deviceSchema';
+import type { Device } from '../../core/configuration/schemas/deviceSchema';
 
 export function isBleReader({ kind }: Pick<Device, 'kind'>): boolean {
   return kind === 'ble' || kind === 'distanceMeter';
@@ -6,6 +6,10 @@ export function isBleReader({ kind }: Pick<Device, 'kind'>): boolean {
 
 export function isBluetoothReader(device: Device): boolean {
   return isBleReader(device) || device.kind === 'bluetoothClassic';
+}
+
+export function needsPairing(device: Device): boolean {
+  return isBluetoothReader(device) && device.bleId === null;
 }
 
 /** Returns true if the device delivers bytes, which need a protocol, instead of whole values. */
