@@ -7,6 +7,7 @@ const MAX_SCRIPT_BYTES = 40_000;
 
 const { outputFiles } = buildSync({
   entryPoints: ['src/page-script/index.ts'],
+  inject: ['src/page-script/builtins.ts'],
   bundle: true,
   minify: true,
   write: false,

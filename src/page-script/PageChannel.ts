@@ -12,6 +12,8 @@ declare global {
 
 const HELLO_MESSAGE: HelloMessage = 'scanbrowser:hello';
 
+let nativeBridge: Window['ReactNativeWebView'];
+
 type CommandHandler<Command> = (command: Command, isForThisDocument: boolean) => void;
 
 /** The page script's end of the bridge. */
@@ -73,5 +75,7 @@ export class PageChannel {
 }
 
 function postToApp(data: string): void {
-  window.ReactNativeWebView?.postMessage(data);
+  // The reference is kept, because a page can delete or replace the global.
+  nativeBridge ??= window.ReactNativeWebView;
+  nativeBridge?.postMessage(data);
 }

@@ -95,3 +95,26 @@ test('posts the same quantity for two items despite the duplicate filter', async
 
   await expectLog('status', Array(5).fill('posted'));
 });
+
+test('starts over after the operator accepts the second field with Enter', async () => {
+  const { typeText, sendLines, expectResult } = await openPageWithWaitingChain({
+    html: '<input id="sku"><input id="qty" value="1">',
+  });
+  await typeText('\n');
+
+  sendLines('SKU-2');
+
+  await expectResult(VALUES, ['SKU-2', '1']);
+});
+
+test('starts over after the operator chooses an option of the second field by typing', async () => {
+  const { typeText, sendLines, expectResult } = await openPageWithWaitingChain({
+    html: '<input id="sku"><select id="qty"><option>1<option>7</select>',
+  });
+  await typeText('7');
+  await expectResult('qty.value', '7');
+
+  sendLines('SKU-2');
+
+  await expectResult(VALUES, ['SKU-2', '7']);
+});

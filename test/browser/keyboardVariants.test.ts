@@ -214,3 +214,56 @@ test('asks for a rescan of a scan that a page load cuts short', async () => {
   await expectLog('status', ['error']);
   await expectValue('#sku', '');
 });
+
+test('leaves three typed characters alone when two of them roll over', async () => {
+  const { page, devtools, waitForKeyboardGuard, expectSubmissions } = await openScanPage({ rules });
+  await page.click('#qty');
+  await waitForKeyboardGuard();
+
+  const startTimeMs = Date.now();
+  const offsetsMs = { 1: 0, 2: 10, 5: 150, '\r': 250 };
+  await Promise.all(
+    Object.entries(offsetsMs).map(([text, offsetMs]) =>
+      devtools.send('Input.dispatchKeyEvent', {
+        type: 'keyDown',
+        key: text === '\r' ? 'Enter' : text,
+        text,
+        timestamp: (startTimeMs + offsetMs) / 1000,
+      }),
+    ),
+  );
+
+  await expectSubmissions([{ sku: '', qty: '125' }]);
+});
+
+test('keeps a word suggestion out of the scan that follows it', async () => {
+  const { click, waitForKeyboardGuard, sendKeys, expectResult } = await openScanPage({ rules });
+  await click('#qty');
+  await waitForKeyboardGuard();
+
+  await sendKeys({ commit: 'ten' }, 'SKU-1\n');
+
+  await expectResult('[sku.value, qty.value]', ['SKU-1', 'ten']);
+});
+
+test('does not open the picker of a focused date input with a scan’s space', async () => {
+  const { evaluate, typeScan, expectResult } = await openScanPage({
+    html: '<input id="sku"><input id="due" type="date" value="2027-01-05">',
+    rules,
+  });
+  await evaluate('due.focus()');
+
+  await typeScan('12 E-34');
+
+  await expectResult('[sku.value, due.value]', ['12 E-34', '2027-01-05']);
+});
+
+test('lets the page see a person’s Ctrl+]', async () => {
+  const { page, expectResult } = await openScanPage({
+    html: '<script>onkeydown = (event) => (window.lastKey = event.key)</script>',
+  });
+
+  await page.keyboard.press('Control+BracketRight');
+
+  await expectResult('window.lastKey', ']');
+});

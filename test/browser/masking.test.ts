@@ -34,3 +34,44 @@ test.each([
     expect(JSON.stringify(await listEvents())).not.toContain(SECRET);
   },
 );
+
+test('masks a value for a password field when the reply is lost', async () => {
+  const { sendLines, expectLog, listEvents } = await openScanPage({
+    html: passwordField,
+    faults: { shouldDropMessage: (data) => data.includes('deliveryResult') },
+    rules: [{ selector: '#badge' }],
+  });
+
+  sendLines(SECRET);
+
+  await expectLog('errorText', ['Delivery not confirmed']);
+  expect(JSON.stringify(await listEvents())).not.toContain(SECRET);
+});
+
+test('masks an unreadable badge that follows one for a password field', async () => {
+  const { sendLines, expectLog, listEvents } = await openScanPage({
+    html: passwordField,
+    device: { parser: 'hexUid' },
+    rules: [{ selector: '#badge' }],
+  });
+  sendLines('04A1B2C3');
+  await expectLog('status', ['posted']);
+
+  sendLines(`${SECRET}?`);
+
+  await expectLog('status', ['posted', 'error']);
+  expect(JSON.stringify(await listEvents())).not.toContain(SECRET);
+});
+
+test('masks a value that the page’s validation message quotes', async () => {
+  const { sendLines, expectLog, listEvents } = await openScanPage({
+    html: '<form><input id="badge" type="email"></form>',
+    device: { maskValues: true },
+    rules: [{ selector: '#badge', afterAction: 'submit' }],
+  });
+
+  sendLines(SECRET);
+
+  await expectLog('status', ['error']);
+  expect(JSON.stringify(await listEvents())).not.toContain(SECRET);
+});

@@ -65,6 +65,23 @@ test('submits every scan in order to a form in a frame that reloads slowly', asy
   await expectResult('frames[0].sku.value', '');
 });
 
+test('does not wait for an image that stalls in a reloaded frame', async () => {
+  const routes = {
+    '/form': FORM_HTML.replace('<form', '<form action="/saved"'),
+    '/saved': `${FORM_HTML}<img src="/stalled">`,
+    '/stalled': () => undefined,
+  };
+  const { sendLines, expectSubmissions } = await openScanPage({
+    html: '<iframe src="/form"></iframe>',
+    routes,
+    rules: submitRules,
+  });
+
+  sendLines('A', 'B');
+
+  await expectSubmissions(['A', 'B'].map((sku) => ({ sku, qty: '' })));
+});
+
 test('delivers to a page that returns from history', async () => {
   const { page, site, waitUntilConnected, sendLines, expectValue } = await openScanPage({ rules });
   await page.goto(`${site.origin}/other`);

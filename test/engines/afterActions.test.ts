@@ -142,3 +142,52 @@ test('every scan is submitted in order across slow reloads', async () => {
 
   await expectSubmissions(['A', 'B', 'C'].map((sku) => ({ sku, qty: '' })));
 });
+
+test('Enter submits a form whose page moved the value on change', async () => {
+  const html = `<form method="post"><input id="sku" onchange="line.value = value; value = ''">
+    <input type="hidden" id="line" name="line"></form>`;
+  const { sendLines, expectSubmissions } = await openScanPage({
+    html,
+    rules: createRules('enter'),
+  });
+
+  sendLines('SKU-1');
+
+  await expectSubmissions([{ line: 'SKU-1' }]);
+});
+
+test('Enter waits for a button that validation enables', async () => {
+  const html = `<form><input id="sku" oninput="setTimeout(() => (save.disabled = false), 20)">
+    <button id="save" disabled>Save</button></form>${COUNT_SUBMISSIONS}`;
+  const { sendLines, expectResult } = await openScanPage({ html, rules: createRules('enter') });
+
+  sendLines('SKU-1');
+
+  await expectResult('submitCount', 1);
+});
+
+test('the next scan waits for a form that disables its button while it saves', async () => {
+  const html = `<form id="entry"><input id="sku"><button id="save">Save</button></form><script>var rows = [];
+    entry.onsubmit = (event) => {
+      event.preventDefault();
+      rows.push(sku.value);
+      save.disabled = true;
+      setTimeout(() => { save.disabled = false; entry.reset(); }, 900);
+    };
+  </script>`;
+  const { sendLines, expectResult } = await openScanPage({ html, rules: createRules('enter') });
+
+  sendLines('A', 'B');
+
+  await expectResult('rows', ['A', 'B']);
+});
+
+test('reports blocked validation although the page stops the event at the window', async () => {
+  const html = `<form><input id="sku"><input required></form>
+    <script>addEventListener('invalid', (event) => event.stopPropagation(), true)</script>`;
+  const { sendLines, expectLog } = await openScanPage({ html, rules: createRules('submit') });
+
+  sendLines('SKU-1');
+
+  await expectLog('status', ['error']);
+});

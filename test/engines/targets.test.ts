@@ -16,6 +16,7 @@ test.each([
     'the wrapper and its other controls',
     '<div class="sku"><input type="checkbox"><input type="hidden"><input id="expected"></div>',
   ],
+  ['a wrapper’s read-only display', '<div class="sku"><input readonly><input id="expected"></div>'],
   ['the label', '<label class="sku" for="expected">SKU</label><input id="expected">'],
 ])('passes over %s', async (_description, html) => {
   const { sendLines, expectValue } = await openScanPage({ html, rules: [{ selector: '.sku' }] });
@@ -106,4 +107,28 @@ test('matches rules against a client-side route', async () => {
   sendLines('12');
 
   await expectValue('#qty', '12');
+});
+
+test('sets a hidden select at the top of the shadow root of a host that has no box', async () => {
+  const html = `<div id="dock" style="display: contents"></div><script>
+    dock.attachShadow({ mode: 'open' }).innerHTML = '<select hidden><option>1<option>2</select>Dock';
+  </script>`;
+  const { sendLines, expectResult } = await openScanPage({ html, rules: [{ selector: '#dock' }] });
+
+  sendLines('2');
+
+  await expectResult('dock.shadowRoot.firstChild.value', '2');
+});
+
+test('types nothing into the field to which a focus trap moves the focus', async () => {
+  const html = '<input id="sku" onfocus="reason.focus()"><input id="reason">';
+  const { sendLines, expectLog, expectValue } = await openScanPage({
+    html,
+    rules: [{ selector: '#sku', inputMode: 'keystrokes' }],
+  });
+
+  sendLines('SKU-1');
+
+  await expectLog('status', ['error']);
+  await expectValue('#reason', '');
 });

@@ -12,11 +12,12 @@ import {
   PAGE_TIMEOUT,
 } from './failureOutcomes';
 import { PageObserver } from './PageObserver';
+import { PasswordTracker } from './PasswordTracker';
 import type { OpenChain, PlannedDelivery } from './planDelivery';
 import type { ScanOutcome } from './Scan';
+import { TargetTimeouts } from './TargetTimeouts';
 
 export const REPLY_TIMEOUT_MS = 3000;
-export const TARGET_TIMEOUT_MS = 1000;
 export const PAGE_TIMEOUT_MS = 10_000;
 
 type DeliveryReply = PageMessageOf<'deliveryResult'>;
@@ -35,19 +36,24 @@ export interface DeliveryRequest {
 export class ScanDeliverer {
   private lastDeliveryId = 0;
   private readonly page: PageObserver;
+  private readonly passwords: PasswordTracker;
+  private readonly targetTimeouts: TargetTimeouts;
   private chainDeviceId: string | null = null;
   /** When the page stopped taking deliveries; the scans behind the first share its timeout. */
   private blockedSinceMs: number | null = null;
-  /** When each rule's target was last awaited in vain. */
-  private readonly targetTimeoutTimesMs = new Map<string, number>();
-  /** Masks a value that fails before the page has reported its field. `null` is the focus. */
-  private readonly passwordSelectors = new Set<string | null>();
 
   constructor(
     private readonly bridge: PageBridge,
     private readonly clock: Clock,
   ) {
     this.page = new PageObserver(bridge, clock);
+    this.passwords = new PasswordTracker(bridge);
+    this.targetTimeouts = new TargetTimeouts(clock);
+  }
+
+  /** The best guess for a reading that fails before a rule has chosen its field. */
+  get wasLastTargetPassword(): boolean {
+    return this.passwords.wasLastTargetPassword;
   }
 
   /** Returns the page's location as of its last message, or an empty string without a page. */
@@ -67,9 +73,7 @@ export class ScanDeliverer {
         (await this.attemptDelivery(request, planned, context));
       if (outcome) {
         const { rule, plan } = planned;
-        const isPasswordField = plan.fields.some(({ selector }) =>
-          this.passwordSelectors.has(selector),
-        );
+        const isPasswordField = this.passwords.isAimedAtPassword(plan);
         return { rule, url, isPasswordField, isChained: plan.purpose === 'chain', ...outcome };
       }
     }
@@ -98,7 +102,7 @@ export class ScanDeliverer {
   /** Resolves to `null` if the page is known to be unchanged and the scan needs another attempt. */
   private async attemptDelivery(
     request: DeliveryRequest,
-    { plan, rule, rejectionText }: PlannedDelivery,
+    planned: PlannedDelivery,
     context: PageContext,
   ): Promise<ScanOutcome | null> {
     if (!this.page.canTakeDelivery) {
@@ -107,40 +111,28 @@ export class ScanDeliverer {
       return null;
     }
 
-    const targetKey = `${rule?.id} ${plan.purpose}`;
-    const wasAwaited =
-      request.monotonicTimeMs <= (this.targetTimeoutTimesMs.get(targetKey) ?? -Infinity);
-    const targetTimeoutMs = rule && !rejectionText && !wasAwaited ? TARGET_TIMEOUT_MS : 0;
-    const reply = await this.sendPlan(request, plan, context, targetTimeoutMs);
-
+    const reply = await this.sendPlan(request, planned, context);
     if (reply?.outcome === 'stale' || reply?.outcome === 'deferred') {
       this.blockedSinceMs ??= this.clock.getMonotonicTimeMs();
       return null;
     }
+
     this.blockedSinceMs = null;
-    if (rejectionText) return { status: 'error', errorText: rejectionText };
+    if (planned.rejectionText) return { status: 'error', errorText: planned.rejectionText };
     if (!reply) return NOT_CONFIRMED;
-    if (reply.outcome === 'done') {
-      this.targetTimeoutTimesMs.delete(targetKey);
-      if (plan.chain) this.chainDeviceId = request.deviceId;
-      return { status: 'posted', fieldLabel: reply.fieldLabel };
-    }
-    if (
-      targetTimeoutMs > 0 &&
-      ['noField', 'blockedFrame', 'disabled', 'readOnly'].includes(reply.outcome)
-    ) {
-      this.targetTimeoutTimesMs.set(targetKey, this.clock.getMonotonicTimeMs());
-    }
-    return getPageFailureOutcome(reply.outcome, reply.detail);
+    if (reply.outcome !== 'done') return getPageFailureOutcome(reply.outcome, reply.detail);
+    if (planned.plan.chain) this.chainDeviceId = request.deviceId;
+    return { status: 'posted', fieldLabel: reply.fieldLabel };
   }
 
   private async sendPlan(
-    { deviceName }: DeliveryRequest,
-    plan: DeliveryPlan,
+    { deviceName, monotonicTimeMs }: DeliveryRequest,
+    planned: PlannedDelivery,
     expectedContext: PageContext,
-    targetTimeoutMs: number,
   ): Promise<DeliveryReply | null> {
+    const { plan } = planned;
     const deliveryId = (this.lastDeliveryId += 1);
+    const targetTimeoutMs = this.targetTimeouts.getTimeoutMs(planned, monotonicTimeMs);
     const timeoutMs = REPLY_TIMEOUT_MS + targetTimeoutMs + plan.actionDelayMs;
     const expiresAtMs = this.clock.getWallTimeMs() + timeoutMs;
     const reply = await this.bridge.request(
@@ -156,10 +148,8 @@ export class ScanDeliverer {
       'deliveryResult',
       { timeoutMs, isResponse: (message) => message.deliveryId === deliveryId },
     );
-    for (const { selector } of plan.fields) {
-      if (reply?.isPasswordField === true) this.passwordSelectors.add(selector);
-      if (reply?.isPasswordField === false) this.passwordSelectors.delete(selector);
-    }
+    this.passwords.recordDelivery(deliveryId, plan, reply?.fieldLabel !== undefined);
+    if (reply) this.targetTimeouts.recordOutcome(planned, targetTimeoutMs, reply.outcome);
     return reply;
   }
 }

@@ -157,9 +157,9 @@ export class ScanPipeline {
   }
 
   private reportOutcome(scan: Scan<Reading>, outcome: ScanOutcome): void {
-    this.options.onResult(
-      createScanResult(scan, outcome, outcome.url ?? this.deliverer.getPageUrl()),
-    );
+    const { url = this.deliverer.getPageUrl() } = outcome;
+    const { isPasswordField = this.deliverer.wasLastTargetPassword } = outcome;
+    this.options.onResult(createScanResult(scan, { ...outcome, isPasswordField }, url));
   }
 
   private readonly publishWaitingCount = (): void => {

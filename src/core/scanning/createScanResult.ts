@@ -15,6 +15,11 @@ export function createScanResult(
   const isMasked = device.maskValues || outcome.isPasswordField === true;
   const maskValue = (value: string): string => (isMasked && value ? MASKED_VALUE : value);
   const valueReading = reading.kind === 'value' ? reading : null;
+  // A page's validation message can quote the value.
+  const errorText =
+    isMasked && valueReading?.parsedValue
+      ? outcome.errorText?.replaceAll(valueReading.parsedValue, MASKED_VALUE)
+      : outcome.errorText;
   const [, scheme = '', location = ''] = LOGGED_URL_PATTERN.exec(url) ?? [];
   return {
     sequenceNumber: scan.sequenceNumber,
@@ -25,7 +30,7 @@ export function createScanResult(
     parsedValue: maskValue(valueReading?.parsedValue ?? ''),
     unit: valueReading?.unit ?? null,
     status: outcome.status,
-    errorText: outcome.errorText ?? null,
+    errorText: errorText ?? null,
     ruleId: outcome.rule?.id ?? null,
     ruleName: outcome.rule?.name ?? null,
     fieldLabel: outcome.fieldLabel || null,

@@ -50,6 +50,7 @@ const PAGE_FAILURES: Record<DeliveryFailure, (detail: string) => ScanOutcome> = 
   notDate: () => createError('The field takes only a date or time. Check the code.'),
   lineBreak: () => createError('The field can’t hold more than one line. Check the code.'),
   unknownOption: () => createError('The list has no such option. Choose one by hand.'),
+  focusRefused: () => createError('The field isn’t available. Close any dialog and scan again.'),
   valueReverted: () => createError('The page refused the value. Try typing it.'),
   eventNotConfirmed: () =>
     createError('The page didn’t confirm the scan. Check it before you scan again.'),

@@ -21,7 +21,8 @@ export function subscribeToKeyboardScans(
       if (timeMs - lastIncompleteTimeMs < INCOMPLETE_SCAN_MERGE_MS) return;
       lastIncompleteTimeMs = timeMs;
     }
-    onScan(scan);
+    // A fragment gets no target, so nothing tells whether it is a part of a password.
+    onScan(scan.isIncomplete ? { ...scan, text: '' } : scan);
   }
 
   bridge.subscribe('keyboardScan', handleScan);

@@ -1,6 +1,11 @@
+import { isLocked, isSelect } from '../dom/fields';
 import { findTarget } from '../dom/findTarget';
+import { moveFocus } from '../dom/focus';
 import type { SearchRoot } from '../dom/searchRoots';
+import { waitUntil } from '../dom/waiting';
 import type { PageActivity } from './PageActivity';
+
+const NEXT_FIELD_TIMEOUT_MS = 1000;
 
 interface OpenChain {
   ruleId: string;
@@ -28,7 +33,7 @@ export class Chain {
     if (chain.isInterrupted || chain.url !== location.href) return null;
     if (chain.field?.isConnected === false) {
       const replacement = findTarget(chain.nextSelector);
-      if (replacement) this.watchField(replacement);
+      if (replacement) this.#watchField(replacement);
       else this.close();
     }
     return this.#openChain?.ruleId ?? null;
@@ -48,11 +53,17 @@ export class Chain {
     this.#openChain = null;
   }
 
-  watchField(field: HTMLElement): void {
-    if (!this.#openChain) return;
-    this.#openChain.field = field;
-    field.addEventListener('input', this.#handleInput);
-    field.addEventListener('blur', this.#handleBlur);
+  /** Focuses the second field, which the page may render or enable only after the first is filled. */
+  async focusField(): Promise<void> {
+    const findField = (): HTMLElement | null => {
+      const field = this.#openChain && findTarget(this.#openChain.nextSelector);
+      return field && !isLocked(field) ? field : null;
+    };
+    await waitUntil(() => this.#activity.isNavigating || !!findField(), NEXT_FIELD_TIMEOUT_MS);
+    const field = findField();
+    if (!field) return;
+    moveFocus(field);
+    this.#watchField(field);
   }
 
   /** Returns a function that undoes the interruptions from now on: a scan's own keys are no edit. */
@@ -64,8 +75,22 @@ export class Chain {
     };
   }
 
+  #watchField(field: HTMLElement): void {
+    if (!this.#openChain) return;
+    this.#openChain.field = field;
+    field.addEventListener('input', this.#handleInput);
+    field.addEventListener('blur', this.#handleBlur);
+    field.addEventListener('keydown', this.#handleKeyDown);
+  }
+
   readonly #handleInput = (event: Event): void => {
-    if (event.isTrusted) this.#interruptChain(event);
+    // A person's keys reach a select as a replay, whose events are untrusted.
+    if (event.isTrusted || isSelect(event.target as Element)) this.#interruptChain(event);
+  };
+
+  /** With Enter the operator accepts the field as it is. A scan's terminator does not get here. */
+  readonly #handleKeyDown = (event: KeyboardEvent): void => {
+    if (event.key === 'Enter') this.#interruptChain(event);
   };
 
   readonly #handleBlur = (event: Event): void => {

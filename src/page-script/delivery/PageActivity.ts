@@ -26,6 +26,18 @@ export class PageActivity {
     };
   }
 
+  /** Keeps the page busy, and `isDelivering` true, while `deliver` runs. */
+  async runDelivery(deliver: () => Promise<void>): Promise<void> {
+    const releaseHold = this.acquireHold();
+    this.isDelivering = true;
+    try {
+      await deliver();
+    } finally {
+      this.isDelivering = false;
+      releaseHold();
+    }
+  }
+
   holdUntil(promise: Promise<void>): void {
     void promise.finally(this.acquireHold());
   }

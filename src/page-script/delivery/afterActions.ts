@@ -14,11 +14,13 @@ import {
 } from './submitForm';
 
 export function pressEnter(target: HTMLElement): void {
+  const wasConsumed = isConsumed(target);
   watchSubmission(target, (isSubmissionAttempted) =>
     pressKey(target, ENTER_KEY, () => {
       // WebKit submits a form even for a synthetic keypress, and a key handler can submit the form
       // or take the value without cancelling the key. The page must not get the scan twice.
-      if (!isField(target) || isSubmissionAttempted() || isConsumed(target)) return;
+      const isHandled = isSubmissionAttempted() || (isConsumed(target) && !wasConsumed);
+      if (isHandled || !isField(target)) return;
       if (isInput(target)) submitImplicitly(target);
       if (getFocusedElement() !== target) return;
       if (isTextArea(target)) runEditingCommand(target, 'insertLineBreak');

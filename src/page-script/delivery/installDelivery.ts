@@ -1,56 +1,89 @@
-import type { DeliveryCommand } from '../../core/bridge/messages/deliveryMessages';
+import type { PageMessageOf } from '../../core/bridge/messages';
+import type { DeliveryCommand, PageContext } from '../../core/bridge/messages/deliveryMessages';
+import { getFieldLabel, isLocked, isPasswordInput } from '../dom/fields';
+import { waitUntil } from '../dom/waiting';
 import type { PageChannel } from '../PageChannel';
+import { assertTimeRemains } from './assertTimeRemains';
 import type { Chain } from './Chain';
-import { Delivery, getPageContext, type DeliveryOutcome } from './Delivery';
 import { DeliveryError } from './DeliveryError';
+import { fillFields } from './fillFields';
+import { locateTarget } from './locateTarget';
 import type { PageActivity } from './PageActivity';
+import { runAfterAction } from './runAfterAction';
+import { waitUntilConsumed } from './waitUntilConsumed';
+
+type DeliveryOutcome = PageMessageOf<'deliveryResult'>['outcome'];
 
 /** Answers each `deliver` command with exactly one `deliveryResult`. */
 export function installDelivery(channel: PageChannel, activity: PageActivity, chain: Chain): void {
-  async function handleCommand(
-    command: DeliveryCommand,
-    isForThisDocument: boolean,
-  ): Promise<void> {
-    const delivery = new Delivery(command, activity, chain);
-    let releaseHold: (() => void) | undefined;
+  const getContext = (): PageContext => ({ url: location.href, chainRuleId: chain.getRuleId() });
+
+  async function deliver(command: DeliveryCommand, isForThisDocument: boolean): Promise<void> {
+    const { deliveryId, purpose, fields, expectedContext, actionDelayMs } = command;
+    let targets: (HTMLElement | null)[] = [];
+
+    /** Returns why the app must send the scan again, if it must. */
+    function findInterruption(): DeliveryOutcome | null {
+      if (!isForThisDocument) return 'stale';
+      if (activity.isBusy) return 'deferred';
+      const { url, chainRuleId } = getContext();
+      const isExpected = url === expectedContext.url && chainRuleId === expectedContext.chainRuleId;
+      return isExpected ? null : 'stale';
+    }
+
+    function locateTargets(): typeof targets {
+      targets = fields.map(({ selector }) => locateTarget(selector, command.inputMode));
+      return targets;
+    }
 
     function sendResult(outcome: DeliveryOutcome, detail?: string): void {
-      const { deliveryId } = command;
       const isBusy = activity.isBusy && (outcome === 'deferred' || command.afterAction !== 'none');
+      const fieldLabel = targets[0] ? getFieldLabel(targets[0]) : undefined;
+      const context = getContext();
       channel.send({
         type: 'deliveryResult',
         deliveryId,
         outcome,
         detail,
-        context: getPageContext(chain),
+        fieldLabel,
+        context,
         isBusy,
-        ...delivery.describeTargets(),
       });
       if (isBusy) activity.requestIdleReport();
     }
 
-    try {
-      const earlyOutcome = isForThisDocument ? await delivery.awaitTargets() : 'stale';
-      if (earlyOutcome) return sendResult(earlyOutcome);
-
-      releaseHold = activity.acquireHold();
-      activity.isDelivering = true;
-      await delivery.writeFields();
-      await delivery.runAfterAction();
+    async function writeScan(): Promise<void> {
+      if (purpose === 'chain' && !targets[0]) chain.close();
+      const filledTarget = await fillFields(command, targets);
+      if (purpose === 'chain') chain.close();
+      const target = await runAfterAction(command, filledTarget, activity);
+      if (command.chain) chain.open(command.chain.ruleId, command.chain.nextSelector);
       // A navigation that the action began can destroy a later reply.
       sendResult('done');
-      await delivery.settle();
+      await (command.chain ? chain.focusField() : waitUntilConsumed(command, target, activity));
+    }
+
+    try {
+      assertTimeRemains(command, command.targetTimeoutMs + actionDelayMs);
+      await waitUntil(
+        () =>
+          !!findInterruption() || locateTargets().every((target) => target && !isLocked(target)),
+        command.targetTimeoutMs,
+      );
+      const interruption = findInterruption();
+      if (interruption) return sendResult(interruption);
+
+      // Sent ahead of the result, which a page that blocks on the value would delay.
+      if (targets.some((target) => target && isPasswordInput(target)))
+        channel.send({ type: 'passwordTarget', deliveryId });
+      if (purpose === 'probe') return sendResult('done');
+      assertTimeRemains(command, actionDelayMs);
+      await activity.runDelivery(writeScan);
     } catch (error) {
       if (error instanceof DeliveryError) sendResult(error.failure, error.detail);
       else sendResult('scriptError');
-    } finally {
-      if (releaseHold) activity.isDelivering = false;
-      releaseHold?.();
     }
   }
 
-  channel.onCommand(
-    'deliver',
-    (command, isForThisDocument) => void handleCommand(command, isForThisDocument),
-  );
+  channel.onCommand('deliver', deliver);
 }

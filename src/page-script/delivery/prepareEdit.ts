@@ -1,16 +1,19 @@
 // Checks that a field can hold a value before anything is written, so a refusal changes nothing.
 import type { DeliveryField, DeliveryPlan } from '../../core/bridge/messages/deliveryMessages';
-import { getFieldText, isDateInput, isInput, isSelect, isTextControl } from '../dom/fields';
+import {
+  isDateInput,
+  isInput,
+  isLocked,
+  isSelect,
+  isTextControl,
+  type TextControl,
+} from '../dom/fields';
 import { DeliveryError } from './DeliveryError';
 
 export interface Edit {
   /** The text to write, in the form that the field's type needs. */
   text: string;
   insertMode: DeliveryPlan['insertMode'];
-}
-
-export function isLocked(field: Element): boolean {
-  return field.matches(':disabled') || (isTextControl(field) && field.readOnly);
 }
 
 /** Returns the edit that puts `value` into `field`. Throws if the field cannot hold it. */
@@ -43,9 +46,8 @@ export function prepareEdit(
 }
 
 /** Returns the line break that must precede the text of `edit`, if any. */
-export function getLineSeparator(field: Element, { insertMode }: Edit): string {
-  const text = getFieldText(field);
-  return insertMode === 'appendLine' && text !== '' && !text.endsWith('\n') ? '\n' : '';
+export function getLineSeparator({ value }: TextControl, { insertMode }: Edit): string {
+  return insertMode === 'appendLine' && value !== '' && !value.endsWith('\n') ? '\n' : '';
 }
 
 /** Returns the enabled option whose value, or else whose label, is `text`. Throws without one. */

@@ -8,6 +8,9 @@ type FormControl = HTMLButtonElement | HTMLInputElement;
 
 const SUBMISSION_EVENT_TYPES = ['click', 'invalid', 'submit'];
 
+/** The form that the last Enter or submit action did submit. */
+let submittedForm: HTMLFormElement | null = null;
+
 /** Returns the form of `field`, or the form around the custom element that holds it. */
 export function findForm(field: Element): HTMLFormElement | null {
   return (field as FormControl).form ?? (findClosest(field, 'form') as HTMLFormElement | null);
@@ -15,6 +18,11 @@ export function findForm(field: Element): HTMLFormElement | null {
 
 export function isDefaultButtonDisabled(form: HTMLFormElement): boolean {
   return findDefaultButton(form)?.matches(':disabled') ?? false;
+}
+
+/** Tells whether the page has disabled the button of the form that was just submitted. */
+export function isSubmissionPending(): boolean {
+  return submittedForm !== null && isDefaultButtonDisabled(submittedForm);
 }
 
 /** Submits `form` as its default button would. */
@@ -43,16 +51,19 @@ export function watchSubmission(
 ): void {
   const form = findForm(field);
   const root = form?.getRootNode();
+  // A page can stop these events at the window. They do not leave a shadow root.
+  const scope = (root as Document | undefined)?.defaultView ?? root;
   const events: Event[] = [];
   const recordEvent = (event: Event): void => {
     if (event.target === form || (event.target as FormControl).form === form) events.push(event);
   };
-  SUBMISSION_EVENT_TYPES.forEach((type) => root?.addEventListener(type, recordEvent, true));
+  SUBMISSION_EVENT_TYPES.forEach((type) => scope?.addEventListener(type, recordEvent, true));
   action(() => events.length > 0);
-  SUBMISSION_EVENT_TYPES.forEach((type) => root?.removeEventListener(type, recordEvent, true));
+  SUBMISSION_EVENT_TYPES.forEach((type) => scope?.removeEventListener(type, recordEvent, true));
 
+  submittedForm = events.some(({ type }) => type === 'submit') ? form : null;
   const control = events.find(({ type }) => type === 'invalid')?.target as FormControl | undefined;
-  if (control && !events.some(({ type }) => type === 'submit') && !isConsumed(field)) {
+  if (control && !submittedForm && !isConsumed(field)) {
     const detail = [getFieldLabel(control), control.validationMessage].filter(Boolean).join(': ');
     throw new DeliveryError('formInvalid', detail);
   }

@@ -49,13 +49,16 @@ async function waitForLoad(): Promise<void> {
   await waitForNextTask();
 }
 
-function waitForFrameReplacement(view: PageWindow): Promise<void> {
+async function waitForFrameReplacement(view: PageWindow): Promise<void> {
   const frame = view.frameElement as HTMLIFrameElement | null;
   const oldDocument = view.document;
-  return waitUntil(() => {
-    const newDocument = frame?.contentDocument;
-    return !newDocument || (newDocument !== oldDocument && newDocument.readyState === 'complete');
-  }, FRAME_NAVIGATION_TIMEOUT_MS);
+  const getReadyState = (): DocumentReadyState => {
+    const frameDocument = frame?.contentDocument;
+    // A frame that was removed, or that left the origin, has nothing to wait for.
+    return frameDocument === oldDocument ? 'loading' : (frameDocument?.readyState ?? 'complete');
+  };
+  await waitUntil(() => getReadyState() !== 'loading', FRAME_NAVIGATION_TIMEOUT_MS);
+  await waitUntil(() => getReadyState() === 'complete', LOAD_EVENT_TIMEOUT_MS);
 }
 
 function isNavigatingSubmission(event: SubmitEvent): boolean {

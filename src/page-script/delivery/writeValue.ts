@@ -1,9 +1,11 @@
 // The ways to hand a value to a page: one for each `inputMode` and kind of field.
+import { dispatchEvent } from '../dom/dispatchEvent';
 import { isDateInput, isField, isSelect, isTextControl, type TextControl } from '../dom/fields';
 import { waitForNextTask } from '../dom/waiting';
-import { getWindow } from '../dom/windows';
 import {
   announceChange,
+  announceSelection,
+  isLastLineUsed,
   runEditingCommand,
   selectContent,
   setFieldValue,
@@ -51,10 +53,8 @@ export async function typeKeystrokes(target: HTMLElement, edit: Edit): Promise<v
 
 /** Dispatches `scanbrowser:scan`. Throws unless a listener confirms it with `preventDefault()`. */
 export function dispatchScanEvent(target: Element, value: string, deviceName: string): void {
-  const init = { detail: { value, deviceName }, bubbles: true, cancelable: true, composed: true };
-  const isUnconfirmed = target.dispatchEvent(
-    new (getWindow(target).CustomEvent)('scanbrowser:scan', init),
-  );
+  const init = { detail: { value, deviceName }, cancelable: true };
+  const isUnconfirmed = dispatchEvent(target, 'CustomEvent', 'scanbrowser:scan', init);
   if (isUnconfirmed) throw new DeliveryError('eventNotConfirmed');
 }
 
@@ -70,6 +70,9 @@ function setControlText(field: TextControl, edit: Edit): void {
     field.setSelectionRange(0, value.length);
   dispatchKeyEvent(field, 'keydown', UNIDENTIFIED_KEY);
   if (isReplacing) {
+    // This fires no event. A script that intercepts the property forgets the old value, so it
+    // cannot take a similar scan for a small edit, or an equal one for no edit.
+    if (value !== '') field.value = '';
     setFieldValue(field, insertedText);
   } else {
     setFieldValue(
@@ -86,8 +89,10 @@ function setControlText(field: TextControl, edit: Edit): void {
 async function placeCaret(field: HTMLElement, edit: Edit): Promise<void> {
   if (edit.insertMode === 'atCaret') field.ownerDocument.getSelection()?.collapseToEnd();
   else selectContent(field, edit.insertMode === 'replace' ? 'all' : 'end');
-  // Editors copy the selection into their model on `selectionchange`, which fires later.
-  field.ownerDocument.dispatchEvent(new Event('selectionchange'));
+  const needsLineBreak = edit.insertMode === 'appendLine' && isLastLineUsed(field);
+  announceSelection(field);
   await waitForNextTask();
-  if (getLineSeparator(field, edit)) runEditingCommand(field, 'insertLineBreak');
+  if (!needsLineBreak) return;
+  runEditingCommand(field, isTextControl(field) ? 'insertLineBreak' : 'insertParagraph');
+  await waitForNextTask();
 }

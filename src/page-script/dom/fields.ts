@@ -38,8 +38,28 @@ export function isField(element: Element): boolean {
   return isTextControl(element) || isSelect(element) || isEditor(element);
 }
 
+export function isPasswordInput(element: Element): boolean {
+  return isInput(element) && element.type === 'password';
+}
+
+/** Tells whether `field` is disabled or read-only. */
+export function isLocked(field: Element): boolean {
+  return field.matches(':disabled') || (isTextControl(field) && field.readOnly);
+}
+
 export function getFieldText(field: Element): string {
-  return isTextControl(field) || isSelect(field) ? field.value : (field.textContent ?? '');
+  return isTextControl(field) || isSelect(field) ? field.value : getEditableText(field);
+}
+
+/** An empty editor shows a placeholder that is not editable, and holds a zero-width filler. */
+function getEditableText(node: Node): string {
+  if (node.nodeType === Node.TEXT_NODE) return removeFillers((node as Text).data);
+  if (!(node as HTMLElement).isContentEditable) return '';
+  return [...node.childNodes].map(getEditableText).join('');
+}
+
+export function removeFillers(text: string): string {
+  return text.replace(/[\u200b\ufeff]/g, '');
 }
 
 /** Tells whether the page has cleared or replaced `field`, and so has taken its value. */

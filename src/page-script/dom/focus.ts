@@ -1,3 +1,4 @@
+import { dispatchEvent } from './dispatchEvent';
 import { getInnerRoot } from './searchRoots';
 
 /** The system decides whether to show its keyboard shortly after the focus change. */
@@ -51,6 +52,6 @@ function suppressOnScreenKeyboard(element: HTMLElement): void {
 }
 
 function dispatchFocusEvents(element: Element, type: string, bubblingType: string): void {
-  element.dispatchEvent(new FocusEvent(type, { composed: true }));
-  element.dispatchEvent(new FocusEvent(bubblingType, { composed: true, bubbles: true }));
+  dispatchEvent(element, 'FocusEvent', type, { bubbles: false });
+  dispatchEvent(element, 'FocusEvent', bubblingType);
 }

@@ -3,9 +3,17 @@
  * use such inputs to catch scans.
  */
 export function isVisible(element: Element): boolean {
+  const { display, visibility } = getComputedStyle(element);
+  // Such an element has no box, but its children do.
+  if (display === 'contents') return isVisible(getParent(element) as Element);
   // checkVisibility, which also covers a closed <details>, needs iOS 17.4.
   const isRendered = element.checkVisibility?.() ?? element.getClientRects().length > 0;
-  return isRendered && getComputedStyle(element).visibility === 'visible';
+  return isRendered && visibility === 'visible';
+}
+
+/** Returns the parent of `element`, or the host if it is at the top of a shadow root. */
+export function getParent(element: Element): Element | undefined {
+  return element.parentElement ?? (element.parentNode as ShadowRoot | null)?.host;
 }
 
 /** Returns the nearest ancestor-or-self of `element` that matches, across shadow boundaries. */

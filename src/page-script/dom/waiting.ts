@@ -13,9 +13,9 @@ export function waitForNextTask(): Promise<void> {
   });
 }
 
-/** Resolves when `isDone` returns true or `timeoutMs` has elapsed. */
+/** Resolves when `isDone`, which is called at least once, returns true or `timeoutMs` has elapsed. */
 export function waitUntil(isDone: () => boolean, timeoutMs: number): Promise<void> {
-  if (timeoutMs <= 0 || isDone()) return Promise.resolve();
+  if (isDone() || timeoutMs <= 0) return Promise.resolve();
   return new Promise((resolve) => {
     const finishWaiting = (): void => {
       clearInterval(intervalId);

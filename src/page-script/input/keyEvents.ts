@@ -1,5 +1,5 @@
+import { dispatchEvent } from '../dom/dispatchEvent';
 import { getFocusedElement } from '../dom/focus';
-import { getWindow } from '../dom/windows';
 import { findKeyByCharacter } from './usKeyboardLayout';
 
 export interface KeyDescription {
@@ -37,17 +37,8 @@ export function dispatchKeyEvent(
 ): boolean {
   const charCode = type === 'keypress' ? key.charCode : 0;
   const keyCode = charCode || key.keyCode;
-  const { KeyboardEvent } = getWindow(target);
-  const init = {
-    ...key,
-    keyCode,
-    charCode,
-    which: keyCode,
-    bubbles: true,
-    cancelable: true,
-    composed: true,
-  };
-  return target.dispatchEvent(new KeyboardEvent(type, init));
+  const init = { ...key, keyCode, charCode, which: keyCode, cancelable: true };
+  return dispatchEvent(target, 'KeyboardEvent', type, init);
 }
 
 /** Presses `key`. A synthetic key has no default action, so the caller supplies it. */

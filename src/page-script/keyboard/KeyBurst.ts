@@ -10,10 +10,11 @@ const MAX_TEXT_LENGTH = 4097;
 /** Characters that arrived with no long pause between them. Times are event timestamps. */
 export class KeyBurst {
   text = '';
+  /** An input method committed several characters at once. */
+  hasCommittedText = false;
   #lastTimeMs: number;
   readonly #intervalsMs: number[] = [];
   #fastIntervalCount = 0;
-  #hasCommittedText = false;
   readonly #settings: KeyboardSettings;
 
   constructor(
@@ -24,9 +25,8 @@ export class KeyBurst {
     this.#lastTimeMs = startTimeMs;
   }
 
-  /** True if the median interval is under `maxKeyIntervalMs`. */
+  /** True if at least half of the intervals so far are under `maxKeyIntervalMs`. */
   get isFast(): boolean {
-    // The lower of two middle values counts, so that one stall does not split three characters.
     return this.#fastIntervalCount > 0 && this.#fastIntervalCount * 2 >= this.#intervalsMs.length;
   }
 
@@ -43,7 +43,7 @@ export class KeyBurst {
   /** Adds one key's character, or the text that an input method committed at once. */
   addText(text: string, timeMs: number): void {
     const characters = [...text.slice(0, MAX_TEXT_LENGTH - this.text.length)];
-    this.#hasCommittedText ||= characters.length > 1;
+    this.hasCommittedText ||= characters.length > 1;
     for (const character of characters) {
       if (this.text !== '') this.#addInterval(timeMs - this.#lastTimeMs);
       this.text += character;
@@ -63,20 +63,30 @@ export class KeyBurst {
 
   isScanWithTerminatorAt(timeMs: number): boolean {
     // A word suggestion is committed at once too; only the speed of Enter tells them apart.
-    if (this.#hasCommittedText && !this.isFastKeyAt(timeMs)) return false;
-    return this.isFast && this.text.length >= MIN_SCAN_LENGTH;
+    if (this.hasCommittedText && !this.isFastKeyAt(timeMs)) return false;
+    return this.#isScanOfLength(MIN_SCAN_LENGTH);
   }
 
   isScanWithoutTerminator(): boolean {
-    const isLongEnough = this.text.length >= MIN_UNTERMINATED_SCAN_LENGTH;
     return (
-      this.#settings.terminator === 'none' && this.isFast && isLongEnough && !this.#hasCommittedText
+      this.#settings.terminator === 'none' &&
+      !this.hasCommittedText &&
+      this.#isScanOfLength(MIN_UNTERMINATED_SCAN_LENGTH)
     );
   }
 
   getMedianIntervalMs(): number {
     const intervalsMs = [...this.#intervalsMs].sort((left, right) => left - right);
-    return intervalsMs[(intervalsMs.length - 1) >> 1] ?? 0;
+    const { length } = intervalsMs;
+    return ((intervalsMs[(length - 1) >> 1] ?? 0) + (intervalsMs[length >> 1] ?? 0)) / 2;
+  }
+
+  #isScanOfLength(minLength: number): boolean {
+    return (
+      this.isFast &&
+      this.text.length >= minLength &&
+      this.getMedianIntervalMs() < this.#settings.maxKeyIntervalMs
+    );
   }
 
   #addInterval(intervalMs: number): void {

@@ -1,4 +1,4 @@
-import { isSelect } from '../dom/fields';
+import { isDateInput, isEditor, isSelect } from '../dom/fields';
 import type { PageChannel } from '../PageChannel';
 import { classifyKey } from './classifyKey';
 import { MAX_STALL_MS } from './KeyBurst';
@@ -69,15 +69,25 @@ export class KeyListener {
   }
 
   #handleCharacter(event: KeyboardEvent, character: string, timeMs: number): void {
-    const isFastKey = this.#detector.getCandidateAt(timeMs)?.burst.isFastKeyAt(timeMs) ?? false;
+    const previousBurst = this.#detector.getCandidateAt(timeMs)?.burst;
+    // A scanner that commits its text at once does not go on with keys.
+    if (previousBurst?.hasCommittedText) this.#detector.endWithoutTerminator();
+    const isFastKey = previousBurst?.isFastKeyAt(timeMs) ?? false;
     const { burst, input, isIsolated } = this.#detector.addText(character, timeMs);
     const target = getEventTarget(event);
     const isField = isTypingTarget(target);
+    // An editor may render keys too late to undo them, and its selection holds markup.
+    const isEditorAtRisk =
+      isEditor(target) && (isFastKey || !target.ownerDocument.getSelection()?.isCollapsed);
+    const canEnterField = isField && !isIsolated && !isEditorAtRisk && !input.hasWithheldKeys;
+    // A select's own search would miss the replayed keys, so it gets all keys by replay.
+    const isWithheld = isSelect(target) || (burst.canBeScan && !canEnterField);
 
+    if (isField && !isWithheld) input.rememberField(target);
     if (!burst.canBeScan) input.replayKeys();
-    if (isField && !(burst.canBeScan && (isIsolated || input.hasWithheldKeys)))
-      return input.rememberField(target);
-    if (!burst.canBeScan && !isSelect(target)) return;
+    // Space opens the picker of a date input, which then takes the remaining keys.
+    if (character === ' ' && isFastKey && isDateInput(target)) event.preventDefault();
+    if (!isWithheld) return;
 
     input.withholdKey(event);
     // A person's Space must still press a button or scroll, which a replayed key cannot do.
@@ -88,9 +98,11 @@ export class KeyListener {
     if (character === '\n' || character === '\r')
       return this.#handleTerminator(event, 'enter', timeMs);
     if (character === '\t') return this.#handleTerminator(event, 'tab', timeMs);
-    if (character === GROUP_SEPARATOR || this.#detector.getCandidateAt(timeMs)?.burst.isFast) {
+    const burst = this.#detector.getCandidateAt(timeMs)?.burst;
+    if (character === GROUP_SEPARATOR || burst?.isFast) {
       this.#detector.addText(character, timeMs);
-      this.#hideKey(event, true);
+      // With no key before it, Ctrl+] may be a person's shortcut.
+      if (burst) this.#hideKey(event, true);
     } else {
       this.#detector.endWithoutTerminator();
     }

@@ -18,14 +18,10 @@ interface Candidate {
   restoreChain(): void;
 }
 
-function getCurrentTimeMs(): number {
-  return performance.timeOrigin + performance.now();
-}
-
 /** Groups characters into bursts, and reports each burst as a scan or returns it to the page. */
 export class ScanDetector {
   lastScanTimeMs = -Infinity;
-  #listeningSinceMs = getCurrentTimeMs();
+  #listeningSinceMs = performance.now();
   #candidate: Candidate | null = null;
   #releaseHold: (() => void) | null = null;
   #isArriving = false;
@@ -70,7 +66,7 @@ export class ScanDetector {
 
   /** The document that has the keyboard is unloading, and no one hears the keys that follow. */
   handleUnload(): void {
-    this.#listeningSinceMs = getCurrentTimeMs();
+    this.#listeningSinceMs = performance.now();
     this.#endCandidate(this.#isArriving);
   }
 

@@ -1,18 +1,25 @@
 // A scan's keys pass into the focused field, because it is not yet known that they are a scan.
 import { getFieldText, isTextControl, type TextControl } from '../dom/fields';
 import { moveFocus } from '../dom/focus';
-import { runEditingCommand, setFieldValue } from '../input/editing';
+import {
+  announceSelection,
+  captureAnnouncedValue,
+  runEditingCommand,
+  setFieldValue,
+} from '../input/editing';
 import { dispatchKeyEvent, UNIDENTIFIED_KEY } from '../input/keyEvents';
 
 /** Returns a function that gives `field` back the focus, content and selection that it has now. */
 export function captureFieldState(field: HTMLElement): () => void {
   const restoreContent = isTextControl(field) ? captureControl(field) : captureEditor(field);
+  const restoreAnnouncedValue = captureAnnouncedValue(field);
   return () => {
     if (!field.isConnected) return;
     moveFocus(field);
     // The page's model and its keyup listeners have seen the keys, so they must see this too.
     dispatchKeyEvent(field, 'keydown', UNIDENTIFIED_KEY);
     restoreContent();
+    restoreAnnouncedValue();
     dispatchKeyEvent(field, 'keyup', UNIDENTIFIED_KEY);
   };
 }
@@ -25,6 +32,8 @@ function captureControl(field: TextControl): () => void {
     if (field.value !== value || field.validity.badInput) {
       if (hasSelection) field.setSelectionRange(0, field.value.length);
       setFieldValue(field, value);
+      // A mask with a buffer of its own can misread that edit, but it intercepts this assignment.
+      if (field.value !== value) field.value = value;
     }
     if (hasSelection)
       field.setSelectionRange(selectionStart, selectionEnd, selectionDirection ?? undefined);
@@ -42,7 +51,7 @@ function captureEditor(editor: HTMLElement): () => void {
   function selectBackward(characterCount: number): void {
     for (let index = 0; index < characterCount; index += 1)
       selection?.modify('extend', 'backward', 'character');
-    editor.ownerDocument.dispatchEvent(new Event('selectionchange'));
+    announceSelection(editor);
   }
 
   return () => {

@@ -7,6 +7,8 @@ import { InputMethodListener } from './InputMethodListener';
 import { KeyListener } from './KeyListener';
 import { ScanDetector } from './ScanDetector';
 
+const { timeOrigin } = performance;
+
 /** Recognizes keyboard-mode scanners by their speed and sends their scans to the app. */
 export function installKeyboardCapture(
   channel: PageChannel,
@@ -35,14 +37,15 @@ export function installKeyboardCapture(
   });
 }
 
-/** Listens ahead of the page. `timeMs` is the event's timestamp on a clock that frames share. */
+/** Listens ahead of the page. `timeMs` is the event's timestamp on the top window's clock. */
 function addUserEventListener<Type extends keyof WindowEventMap>(
   view: PageWindow,
   type: Type,
   listener: (event: WindowEventMap[Type], timeMs: number) => void,
 ): void {
+  const offsetMs = view === window ? 0 : view.performance.timeOrigin - timeOrigin;
   const handleEvent = (event: WindowEventMap[Type]): void => {
-    if (isUserEvent(event)) listener(event, view.performance.timeOrigin + event.timeStamp);
+    if (isUserEvent(event)) listener(event, offsetMs + event.timeStamp);
   };
   view.addEventListener(type, handleEvent, true);
 }

@@ -59,6 +59,7 @@ const failureSchema = z.enum([
   'notDate',
   'lineBreak',
   'unknownOption',
+  'focusRefused',
   'valueReverted',
   'eventNotConfirmed',
   'formInvalid',
@@ -81,13 +82,14 @@ export const deliveryMessageSchemas = [
     outcome: z.enum(['done', 'stale', 'deferred', ...failureSchema.options]),
     /** Completes the text of a failure: a length limit, a selector or a validation message. */
     detail: shortTextSchema.optional(),
+    /** Present, though possibly empty, once the target is known. */
     fieldLabel: shortTextSchema.optional(),
-    /** Present once the target is known. */
-    isPasswordField: z.boolean().optional(),
     context: pageContextSchema,
     /** The page takes no delivery until it has sent `idle`. */
     isBusy: z.boolean(),
   }),
+  /** Precedes the result of a delivery that is aimed at a password field. */
+  z.object({ type: z.literal('passwordTarget'), deliveryId: z.number() }),
   z.object({ type: z.literal('idle') }),
   /** Lets the app notice a keyboard scan whose document is replaced before the scan ends. */
   z.object({ type: z.literal('keyBurst'), isArriving: z.boolean() }),
