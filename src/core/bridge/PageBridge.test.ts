@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPipelineFixture, PAGE_URL } from '../../../test/support/createPipelineFixture';
 import { MAX_MESSAGE_LENGTH } from './PageBridge';
 import { createCommandScript, HELLO_MESSAGE } from './wireFormat';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPipelineFixture, PAGE_URL } from '../../../test/support/createPipelineFixture';
 
 const OTHER_URL = 'https://other.test/receiving';
