@@ -191,3 +191,12 @@ test('reports blocked validation although the page stops the event at the window
 
   await expectLog('status', ['error']);
 });
+
+test('Tab leaves a frame after its last field', async () => {
+  const html = '<iframe srcdoc="<input id=sku>"></iframe><input id="qty">';
+  const { sendLines, expectResult } = await openScanPage({ html, rules: createRules('tab') });
+
+  sendLines('SKU-1');
+
+  await expectResult('document.activeElement.id', 'qty');
+});

@@ -2,6 +2,7 @@
 import { tabbable } from 'tabbable';
 import { isConsumed, isEditor, isField, isInput, isTextArea } from '../dom/fields';
 import { getFocusedElement, moveFocus } from '../dom/focus';
+import { getWindow } from '../dom/windows';
 import { runEditingCommand } from '../input/editing';
 import { ENTER_KEY, pressKey, TAB_KEY } from '../input/keyEvents';
 import { DeliveryError } from './DeliveryError';
@@ -41,11 +42,13 @@ export function submitOwnerForm(target: HTMLElement): void {
   watchSubmission(target, () => submitForm(form));
 }
 
-function findNextTabbable(element: HTMLElement): HTMLElement | null {
+function findNextTabbable(element: Element): HTMLElement | null {
   const elements = tabbable(element.ownerDocument.body, { getShadowRoot: true }) as HTMLElement[];
-  const index = elements.indexOf(element);
-  if (index >= 0) return elements[index + 1] ?? null;
+  const index = elements.indexOf(element as HTMLElement);
   const isFollowing = (other: Element): boolean =>
     (element.compareDocumentPosition(other) & Node.DOCUMENT_POSITION_FOLLOWING) !== 0;
-  return elements.find(isFollowing) ?? null;
+  const nextElement = index >= 0 ? elements[index + 1] : elements.find(isFollowing);
+  // After the last element of a frame, the order goes on in the parent document.
+  const frame = getWindow(element).frameElement;
+  return nextElement ?? (frame && findNextTabbable(frame));
 }

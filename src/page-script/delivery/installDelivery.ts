@@ -70,12 +70,12 @@ export function installDelivery(channel: PageChannel, activity: PageActivity, ch
           !!findInterruption() || locateTargets().every((target) => target && !isLocked(target)),
         command.targetTimeoutMs,
       );
-      const interruption = findInterruption();
-      if (interruption) return sendResult(interruption);
-
       // Sent ahead of the result, which a page that blocks on the value would delay.
       if (targets.some((target) => target && isPasswordInput(target)))
         channel.send({ type: 'passwordTarget', deliveryId });
+
+      const interruption = findInterruption();
+      if (interruption) return sendResult(interruption);
       if (purpose === 'probe') return sendResult('done');
       assertTimeRemains(command, actionDelayMs);
       await activity.runDelivery(writeScan);

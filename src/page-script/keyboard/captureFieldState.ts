@@ -1,6 +1,6 @@
 // A scan's keys pass into the focused field, because it is not yet known that they are a scan.
-import { getFieldText, isTextControl, type TextControl } from '../dom/fields';
-import { moveFocus } from '../dom/focus';
+import { getFieldLabel, getFieldText, isTextControl, type TextControl } from '../dom/fields';
+import { getFocusedElement, moveFocus } from '../dom/focus';
 import {
   announceSelection,
   captureAnnouncedValue,
@@ -14,19 +14,25 @@ export function captureFieldState(field: HTMLElement): () => void {
   const restoreContent = isTextControl(field) ? captureControl(field) : captureEditor(field);
   const restoreAnnouncedValue = captureAnnouncedValue(field);
   return () => {
-    if (!field.isConnected) return;
-    moveFocus(field);
+    // A page that renders its form anew on input has put another element in the field's position.
+    const target = field.isConnected ? field : getFocusedElement();
+    if (getFieldKey(target) !== getFieldKey(field)) return;
+    moveFocus(target);
     // The page's model and its keyup listeners have seen the keys, so they must see this too.
-    dispatchKeyEvent(field, 'keydown', UNIDENTIFIED_KEY);
-    restoreContent();
+    dispatchKeyEvent(target, 'keydown', UNIDENTIFIED_KEY);
+    restoreContent(target as TextControl);
     restoreAnnouncedValue();
-    dispatchKeyEvent(field, 'keyup', UNIDENTIFIED_KEY);
+    dispatchKeyEvent(target, 'keyup', UNIDENTIFIED_KEY);
   };
 }
 
-function captureControl(field: TextControl): () => void {
-  const { value, selectionStart, selectionEnd, selectionDirection } = field;
-  return () => {
+function getFieldKey(field: Element): string {
+  return [field.localName, field.id, getFieldLabel(field)].join();
+}
+
+function captureControl(control: TextControl): (field: TextControl) => void {
+  const { value, selectionStart, selectionEnd, selectionDirection } = control;
+  return (field) => {
     // Number, date and email inputs have no selection.
     const hasSelection = selectionStart !== null;
     if (field.value !== value || field.validity.badInput) {
