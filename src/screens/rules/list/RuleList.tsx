@@ -52,6 +52,7 @@ export function RuleList({ rules }: { rules: readonly Rule[] }): ReactElement {
     <Animated.ScrollView
       {...scrollEdgeProps}
       ref={scrollViewRef}
+      testID="rule-list"
       onScroll={(event) => {
         scrollEdgeProps.onScroll?.(event);
         recordScroll(event.nativeEvent);

@@ -106,7 +106,7 @@ test('mounts more of a long list when it is scrolled to its end', async () => {
   await renderRules(rules);
   expect(screen.queryByRole('switch', { name: 'Door 40' })).toBeNull();
 
-  await fireEvent.scroll(screen.getByText(/^The first matching rule wins/), {
+  await fireEvent.scroll(screen.getByTestId('rule-list'), {
     nativeEvent: {
       contentOffset: { y: 1500 },
       contentSize: { height: 2200 },
