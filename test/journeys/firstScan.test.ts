@@ -9,6 +9,7 @@ test('goes from first launch to a keyboard scan that a picked rule posts', async
   await typeAddress(app, 'wms.example.test/receiving');
   await createRuleByPicking(app, 'Quantity');
   await app.openTab('Browser');
+  await app.page.waitForFunction(() => document.activeElement?.tagName === 'IFRAME');
 
   await sendKeys(await app.page.context().newCDPSession(app.page), '144\n');
 

@@ -35,8 +35,10 @@ export async function openSetting(app: PreviewDriver, title: string) {
   await app.press(new RegExp(`^${title},`));
 }
 
-/** Returns the value of the page's field once the app has reported the scan as posted. */
+/** Returns the value of the page's field once the page has confirmed the first scan. */
 export async function readPostedField(app: PreviewDriver, fieldLabel: string) {
-  await app.page.getByText(`Posted to ${fieldLabel}`).first().waitFor({ state: 'attached' });
+  await app.page.waitForFunction(() => devSession?.runtime.scanLog.store.getState().events[0]);
+  const event = await app.evaluate(({ runtime }) => runtime.scanLog.store.getState().events[0]);
+  expect(event).toMatchObject({ status: 'posted', errorText: null });
   return app.webPage.getByLabel(fieldLabel).inputValue();
 }
