@@ -14,7 +14,10 @@ const MAX_SCALE_LINE_LENGTH = 64;
 const VALUE = String.raw`((?:[-+] *)?\d+(?:[.,]\d+)?)`;
 const UNIT = '([a-zA-Z%]{1,4})';
 
-/** Each `pattern` captures the value and the unit. */
+/**
+ * Each `pattern` captures the value and the unit. None accepts `18.45kg` or `+18.45kg`, which can be
+ * the end of the unstable `US,GS,+118.45kg` or `US,GS,+18.45kg`.
+ */
 const WEIGHT_FORMATS = [
   // Mettler Toledo MT-SICS: `S S     100.00 g`
   { pattern: new RegExp(`^S +[SD] +${VALUE} +${UNIT}$`), unstablePattern: /^S +D/ },
