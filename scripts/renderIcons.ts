@@ -1,7 +1,6 @@
 // Renders the app icons and splash images in assets/icons from the SVG files beside them.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { launchChromium } from '../test/support/launchChromium';
 
 const ICON_DIRECTORY = path.join(__dirname, '../assets/icons');

@@ -1,15 +1,15 @@
+import { ListenerSet } from '../../src/core/common/ListenerSet';
 import type { AppLifecycle } from '../../src/core/common/systemServices';
 import type { Unsubscribe } from '../../src/core/common/Unsubscribe';
 
 export class FakeAppLifecycle implements AppLifecycle {
-  private readonly listeners = new Set<(isForeground: boolean) => void>();
+  private readonly listeners = new ListenerSet<boolean>();
 
   subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 
   setForeground(isForeground: boolean): void {
-    this.listeners.forEach((listener) => listener(isForeground));
+    this.listeners.emitEvent(isForeground);
   }
 }

@@ -41,8 +41,9 @@ export class FakeDialogs implements Dialogs {
 
   pressButton(label: string): void {
     const button = this.currentDialog?.buttons.find((candidate) => candidate.label === label);
-    if (!button)
+    if (!button) {
       throw new Error(`No button "${label}" in dialog ${JSON.stringify(this.currentDialog)}`);
+    }
     this.store.setState(({ openDialogs }) => ({ openDialogs: openDialogs.slice(1) }));
     button.onPress();
   }

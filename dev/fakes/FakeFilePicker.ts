@@ -1,12 +1,12 @@
 import type { FilePicker, PickedFile } from '../../src/core/common/systemServices';
+import { countUtf8Bytes } from '../../src/core/configuration/fileFormat';
 
 /** Returns the file given to `setNextFile` once. Without one, the user cancels. */
 export class FakeFilePicker implements FilePicker {
   private nextFile: PickedFile | null = null;
 
   setNextFile(text: string, fileName = 'configuration.json'): void {
-    const byteCount = new TextEncoder().encode(text).length;
-    this.nextFile = { fileName, byteCount, readText: async () => text };
+    this.nextFile = { fileName, byteCount: countUtf8Bytes(text), readText: async () => text };
   }
 
   async pickFile(): Promise<PickedFile | null> {

@@ -3,7 +3,7 @@ import { dialogs } from './dialogs';
 
 const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
 
-function askToDelete() {
+function askDeleteConfirmation() {
   const answer = dialogs.askConfirmation({ title: 'Delete?', message: '', confirmLabel: 'Delete' });
   const [, , buttons, options] = alert.mock.lastCall;
   return { answer, buttons, options };
@@ -13,7 +13,7 @@ test.each([
   ['Delete', true],
   ['Cancel', false],
 ])('pressing %s resolves to %s', async (label, expectedAnswer) => {
-  const { answer, buttons } = askToDelete();
+  const { answer, buttons } = askDeleteConfirmation();
 
   buttons.find(({ text }) => text === label).onPress();
 
@@ -21,7 +21,7 @@ test.each([
 });
 
 test('a dismissal without a button resolves to false', async () => {
-  const { answer, options } = askToDelete();
+  const { answer, options } = askDeleteConfirmation();
 
   options.onDismiss();
 

@@ -1,5 +1,4 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-
 import type { ScreenWakeLock } from '../core/common/systemServices';
 
 const WAKE_LOCK_TAG = 'kiosk';

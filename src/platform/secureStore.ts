@@ -1,5 +1,4 @@
 import * as ExpoSecureStore from 'expo-secure-store';
-
 import type { SecureStore } from '../core/common/systemServices';
 
 // iOS may launch the app while the screen is locked, and a backup must not carry the PIN to

@@ -46,7 +46,7 @@ describe.each([
   ['full', 'max_page_count = 1', 'max_page_count = 1000'],
   ['read-only', 'query_only = ON', 'query_only = OFF'],
 ])('with a %s database', (_faultName, faultPragma, repairPragma) => {
-  async function startWithFailedWrites() {
+  async function startRuntimeWithFailedWrites() {
     const context = await startRuntime();
     await context.connection.executeQuery(`PRAGMA ${faultPragma}`, []);
     await context.scanValues(VALUES);
@@ -54,27 +54,34 @@ describe.each([
     return context;
   }
 
-  test('scans still post, and the operator is told of their success', async () => {
-    const { runtime, scanValues, postedValues } = await startWithFailedWrites();
+  test('scans still post', async () => {
+    const { scanValues, postedValues } = await startRuntimeWithFailedWrites();
 
     await scanValues(['LATER']);
 
     expect(postedValues).toEqual([...VALUES, 'LATER']);
+  });
+
+  test('a posted scan is still reported as posted', async () => {
+    const { runtime, scanValues } = await startRuntimeWithFailedWrites();
+
+    await scanValues(['LATER']);
+
     expect(runtime.feedback.store.getState().notice).toMatchObject({
       signal: 'posted',
       result: { parsedValue: 'LATER' },
     });
   });
 
-  test('the screens are told that the log is not being saved', async () => {
-    const { runtime, listStoredValues } = await startWithFailedWrites();
+  test('the scan log reports the write failure', async () => {
+    const { runtime, listStoredValues } = await startRuntimeWithFailedWrites();
 
     expect(await listStoredValues()).toEqual([]);
     expect(runtime.scanLog.store.getState().hasWriteFailure).toBe(true);
   });
 
   test('every scan is stored once the database works again', async () => {
-    const { clock, connection, listStoredValues } = await startWithFailedWrites();
+    const { clock, connection, listStoredValues } = await startRuntimeWithFailedWrites();
 
     await connection.executeQuery(`PRAGMA ${repairPragma}`, []);
     await clock.advanceByMsAsync(WRITE_RETRY_DELAY_MS);

@@ -1,3 +1,4 @@
+import { createFakeDeviceServices } from '../../dev/fakes/devices/createFakeDeviceServices';
 import { createEddystoneAdvertisement } from '../../dev/fakes/devices/fakeAdvertisements';
 import { FAKE_BLE_IDS } from '../../dev/fakes/devices/fakeBleReaders';
 import { FAKE_CLASSIC_ID } from '../../dev/fakes/devices/FakeClassicBluetooth';
@@ -9,7 +10,6 @@ import {
   READER_ID,
   TCP_READER,
 } from '../support/createTestDeviceManager';
-import { createFakeDeviceServices } from '../../dev/fakes/devices/createFakeDeviceServices';
 import { FakeClock } from '../support/FakeClock';
 import { nodeTcpTransport, startLoopbackServer } from '../support/loopbackTcp';
 import { waitUntil } from '../support/waitUntil';
@@ -175,7 +175,7 @@ describe.each(Object.entries(PEER_FACTORIES))('%s', (name, createPeer) => {
     expect(listener.onClose).toHaveBeenCalledTimes(1);
   });
 
-  test('is silent and holds nothing after an abort', async () => {
+  test('calls no listener and holds no resource after an abort', async () => {
     const { clock, controller, listener, received } = await openConnection();
 
     controller.abort();
@@ -187,7 +187,7 @@ describe.each(Object.entries(PEER_FACTORIES))('%s', (name, createPeer) => {
     expect(clock.pendingTimerCount).toBe(0);
   });
 
-  test('settles and holds nothing after an abort during the attempt', async () => {
+  test('settles and holds no resource after an abort during the attempt', async () => {
     const { clock, controller, connect } = await startAttempt();
 
     const attempt = connect();

@@ -3,6 +3,7 @@ import type {
   BleCharacteristic,
   BlePeripheral,
 } from '../../../src/core/devices/bluetooth/BleCentral';
+import { createInput } from './fakeCharacteristics';
 import { FakeRadioLink } from './FakeRadioLink';
 
 export interface FakeBlePeripheralOptions {
@@ -16,12 +17,7 @@ export interface FakeBlePeripheralOptions {
   batteryPercent?: number;
 }
 
-const BATTERY_LEVEL: BleCharacteristic = {
-  serviceUuid: '180f',
-  charUuid: '2a19',
-  canSubscribe: true,
-  writeMode: null,
-};
+const BATTERY_LEVEL = createInput('180f', '2a19');
 
 export class FakeBlePeripheral extends FakeRadioLink {
   readonly options: FakeBlePeripheralOptions;

@@ -1,3 +1,4 @@
+import { ListenerSet } from '../../../src/core/common/ListenerSet';
 import type { Unsubscribe } from '../../../src/core/common/Unsubscribe';
 import type {
   BluetoothRadio,
@@ -9,7 +10,7 @@ export class FakeBluetoothRadio implements BluetoothRadio {
   promptAnswer: BluetoothState = 'on';
   promptCount = 0;
   private state: BluetoothState = 'unknown';
-  private readonly listeners = new Set<(state: BluetoothState) => void>();
+  private readonly listeners = new ListenerSet<BluetoothState>();
 
   get listenerCount(): number {
     return this.listeners.size;
@@ -17,7 +18,7 @@ export class FakeBluetoothRadio implements BluetoothRadio {
 
   setState(state: BluetoothState): void {
     this.state = state;
-    [...this.listeners].forEach((listener) => listener(state));
+    this.listeners.emitEvent(state);
   }
 
   async getState(): Promise<BluetoothState> {
@@ -33,7 +34,6 @@ export class FakeBluetoothRadio implements BluetoothRadio {
   }
 
   subscribeToState(listener: (state: BluetoothState) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 }

@@ -1,6 +1,7 @@
+import { ListenerSet } from '../../../src/core/common/ListenerSet';
 import type { Unsubscribe } from '../../../src/core/common/Unsubscribe';
 import { runOnAbort } from '../../../src/core/devices/abortSignals';
-import { NdefError } from '../../../src/core/devices/ndef/NdefTagAccess';
+import { NdefError } from '../../../src/core/devices/ndef/NdefError';
 import type {
   NfcAdapter,
   NfcState,
@@ -14,7 +15,7 @@ export class FakeNfcAdapter implements NfcAdapter {
   readsOnRequestOnly = false;
   readonly tag = new FakeNfcTag();
   private state: NfcState = 'on';
-  private readonly stateListeners = new Set<(state: NfcState) => void>();
+  private readonly stateListeners = new ListenerSet<NfcState>();
   private tagListener: ((content: NfcTagContent) => void) | null = null;
   private pendingSession: { resolve(): void; reject(error: NdefError): void } | null = null;
 
@@ -28,10 +29,10 @@ export class FakeNfcAdapter implements NfcAdapter {
 
   setState(state: NfcState): void {
     this.state = state;
-    [...this.stateListeners].forEach((listener) => listener(state));
+    this.stateListeners.emitEvent(state);
   }
 
-  /** Taps the tag once. As on Android, the listener also hears a tag that answers a session. */
+  /** Taps the tag once. As on Android, the listener also receives a tag that answers a session. */
   presentTag(): void {
     if (this.state !== 'on') return;
     this.tagListener?.({ uid: this.tag.uid, ndefMessage: this.tag.message });
@@ -48,8 +49,7 @@ export class FakeNfcAdapter implements NfcAdapter {
   }
 
   subscribeToState(listener: (state: NfcState) => void): Unsubscribe {
-    this.stateListeners.add(listener);
-    return () => void this.stateListeners.delete(listener);
+    return this.stateListeners.addListener(listener);
   }
 
   async listenForTags(

@@ -1,5 +1,5 @@
 import type { NdefTag } from '../../../src/core/devices/ndef/createNdefTagAccess';
-import { NdefError } from '../../../src/core/devices/ndef/NdefTagAccess';
+import { NdefError } from '../../../src/core/devices/ndef/NdefError';
 import type { NfcTag, NfcTagContent } from '../../../src/core/devices/nfc/NfcAdapter';
 
 /** An in-memory tag, by default an empty NTAG213. */

@@ -1,5 +1,5 @@
-import type { BleCharacteristic } from '../../../src/core/devices/bluetooth/BleCentral';
 import type { FakeBlePeripheralOptions } from './FakeBlePeripheral';
+import { createDuplex, createInput, createNordicUuid, createOutput } from './fakeCharacteristics';
 
 export const FAKE_BLE_IDS = {
   disto: 'fake-disto',
@@ -12,19 +12,6 @@ export const FAKE_BLE_IDS = {
 
 const createDistoUuid = (prefix: string): string => `${prefix}-f831-4395-b29d-570977d5bf94`;
 const createBoschUuid = (prefix: string): string => `${prefix}-0451-4000-b000-fb3210111989`;
-const createNordicUuid = (prefix: string): string => `${prefix}-b5a3-f393-e0a9-e50e24dcca9e`;
-
-function createInput(serviceUuid: string, charUuid: string): BleCharacteristic {
-  return { serviceUuid, charUuid, canSubscribe: true, writeMode: null };
-}
-
-function createOutput(serviceUuid: string, charUuid: string): BleCharacteristic {
-  return { serviceUuid, charUuid, canSubscribe: false, writeMode: 'withoutResponse' };
-}
-
-function createDuplex(serviceUuid: string, charUuid: string): BleCharacteristic {
-  return { serviceUuid, charUuid, canSubscribe: true, writeMode: 'withResponse' };
-}
 
 export const FAKE_BLE_READERS: readonly FakeBlePeripheralOptions[] = [
   {

@@ -52,7 +52,8 @@ describe('locking', () => {
 
     browser.handleDownload('https://example.test/list.zip');
 
-    expect([notices[0].title, systemLinks.openedUrls]).toEqual(['Not allowed', []]);
+    expect(notices[0].title).toBe('Not allowed');
+    expect(systemLinks.openedUrls).toEqual([]);
   });
 });
 
@@ -156,7 +157,7 @@ describe('recovery', () => {
     expect(getState().viewKey).toBe(viewKey + 1);
   });
 
-  test('replaces the view of a dead renderer outside kiosk mode too', async () => {
+  test('replaces the view of a crashed renderer outside kiosk mode too', async () => {
     const { browser, clock, getState } = await createTestBrowserSession({ startUrl: NEXT_URL });
     const { viewKey } = getState();
 

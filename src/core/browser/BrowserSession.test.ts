@@ -147,7 +147,8 @@ describe('leaving the page', () => {
 
     const isLoaded = browser.handleNavigationRequest({ url: 'tel:5550100' });
 
-    expect([isLoaded, systemLinks.openedUrls]).toEqual([false, ['tel:5550100']]);
+    expect(isLoaded).toBe(false);
+    expect(systemLinks.openedUrls).toEqual(['tel:5550100']);
   });
 
   test('hands a download to the system', async () => {
@@ -197,7 +198,7 @@ describe('native focus', () => {
   });
 });
 
-test('says so when there is no page to print', async () => {
+test('shows a notice when there is no page to print', async () => {
   const { browser, notices } = await createTestBrowserSession();
 
   await browser.printPage();
@@ -205,12 +206,19 @@ test('says so when there is no page to print', async () => {
   expect(notices).toMatchObject([{ title: 'Can’t print this page' }]);
 });
 
-test('suspends delivery while the app is in the background', async () => {
+test('suspends delivery in the background', async () => {
   const { appLifecycle, bridge } = await openStartPage();
 
   appLifecycle.setForeground(false);
+
   expect(bridge.isSuspended).toBe(true);
+});
+
+test('resumes delivery in the foreground', async () => {
+  const { appLifecycle, bridge } = await openStartPage();
+  appLifecycle.setForeground(false);
 
   appLifecycle.setForeground(true);
+
   expect(bridge.isSuspended).toBe(false);
 });

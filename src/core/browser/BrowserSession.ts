@@ -1,15 +1,16 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { PageBridge } from '../bridge/PageBridge';
 import type { Clock } from '../common/Clock';
+import { ListenerSet } from '../common/ListenerSet';
 import type { AppLifecycle, Printer, SystemLinks } from '../common/systemServices';
 import type { Unsubscribe } from '../common/Unsubscribe';
 import type { ConfigurationStore } from '../configuration/ConfigurationStore';
 import type { KioskController } from '../kiosk/KioskController';
-import type { NavigationPolicy } from '../kiosk/navigationPolicy';
 import type { BrowserNotice } from './browserNotices';
 import type { BrowserState } from './browserState';
 import { IdleTimer } from './IdleTimer';
 import { NavigationGuard } from './NavigationGuard';
+import type { NavigationPolicy } from './navigationPolicy';
 import { PageLoader } from './PageLoader';
 import { PagePrinter } from './PagePrinter';
 import { PageRecovery } from './PageRecovery';
@@ -41,15 +42,14 @@ export class BrowserSession implements PageViewDelegate {
   private readonly recovery: PageRecovery;
   private readonly idleTimer: IdleTimer;
   private readonly subscriptions: Unsubscribe[];
-  private readonly noticeListeners = new Set<(notice: BrowserNotice) => void>();
+  private readonly noticeListeners = new ListenerSet<BrowserNotice>();
   private isShowing = true;
   /** Behind another activity, Android holds injected scripts and timers until the app returns. */
   private isForeground = true;
 
   constructor(private readonly options: BrowserSessionOptions) {
     const { bridge, configuration, kiosk, printer, systemLinks, appLifecycle, clock } = options;
-    const showNotice = (notice: BrowserNotice): void =>
-      this.noticeListeners.forEach((listener) => listener(notice));
+    const showNotice = (notice: BrowserNotice): void => this.noticeListeners.emitEvent(notice);
 
     this.loader = new PageLoader(bridge);
     this.store = this.loader.store;
@@ -139,8 +139,7 @@ export class BrowserSession implements PageViewDelegate {
   }
 
   subscribeToNotices(listener: (notice: BrowserNotice) => void): Unsubscribe {
-    this.noticeListeners.add(listener);
-    return () => void this.noticeListeners.delete(listener);
+    return this.noticeListeners.addListener(listener);
   }
 
   attachView(handle: PageViewHandle): Unsubscribe {

@@ -35,7 +35,7 @@ export class KeystrokeRecorder {
     return this.inputText;
   }
 
-  /** Returns and forgets the latest burst, or returns `null` if there is none. */
+  /** Returns and clears the latest burst, or returns `null` if there is none. */
   takeBurst(): KeystrokeBurst | null {
     const { burstText: text, changeTimesMs } = this;
     const intervalsMs = changeTimesMs

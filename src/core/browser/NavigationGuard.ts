@@ -1,6 +1,6 @@
 import type { SystemLinks } from '../common/systemServices';
-import { decideNavigation, type NavigationPolicy } from '../kiosk/navigationPolicy';
 import { BROWSER_NOTICES, createNotAllowedNotice, type BrowserNotice } from './browserNotices';
+import { decideNavigation, type NavigationPolicy } from './navigationPolicy';
 import type { PageLoader } from './PageLoader';
 import type { LoadError, NavigationRequest } from './PageView';
 import { parseWebUrl } from './webUrl';

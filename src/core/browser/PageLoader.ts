@@ -135,8 +135,9 @@ export class PageLoader {
     const failedUrl = [url, this.requestedUrl, this.viewUrl].find(
       (candidate) => candidate && parseWebUrl(candidate),
     );
-    if (failedUrl)
+    if (failedUrl) {
       this.recordFailure({ reason: 'loadFailed', url: failedUrl, detail: description });
+    }
   }
 
   recordRendererCrash(): void {

@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from '../common/Clock';
 import type { Unsubscribe } from '../common/Unsubscribe';
-import type { NavigationPolicy } from '../kiosk/navigationPolicy';
 import type { PageFailure } from './browserState';
+import type { NavigationPolicy } from './navigationPolicy';
 import type { PageLoader } from './PageLoader';
 
 const RECOVERY_DELAYS_MS = [0, 2000, 5000, 10_000];
@@ -17,7 +17,7 @@ interface PageRecoveryOptions {
   getPolicy(): NavigationPolicy;
 }
 
-/** Reloads with increasing delays: after a dead renderer, and after any failure in kiosk mode. */
+/** Reloads with increasing delays: after a renderer crash, and after any failure in kiosk mode. */
 export class PageRecovery {
   private attemptIndex = 0;
   private lastAttemptTimeMs = -Infinity;

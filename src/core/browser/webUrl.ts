@@ -6,10 +6,14 @@ export function parseUrl(text: string): URL | null {
   }
 }
 
+export function hasWebScheme({ protocol }: URL): boolean {
+  return protocol === 'http:' || protocol === 'https:';
+}
+
 /** Returns `null` unless `text` is an absolute `http:` or `https:` URL. */
 export function parseWebUrl(text: string): URL | null {
   const url = parseUrl(text);
-  return url?.protocol === 'http:' || url?.protocol === 'https:' ? url : null;
+  return url && hasWebScheme(url) ? url : null;
 }
 
 /** Returns whether going from `currentUrl` to `nextUrl` only scrolls to a fragment. */

@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../common/Clock';
 import { OperationQueue } from '../common/OperationQueue';
@@ -11,7 +10,7 @@ import { deviceSchema, type Device } from './schemas/deviceSchema';
 import { measurementSchema, type MeasurementSettings } from './schemas/measurementSchema';
 import { profileSchema, type Profile } from './schemas/profileSchema';
 import { ruleSchema, type Rule } from './schemas/ruleSchema';
-import { validateRecord } from './validateRecord';
+import { parseRecord } from './validateRecord';
 
 interface ConfigurationStoreOptions {
   database: Database;
@@ -114,12 +113,6 @@ export class ConfigurationStore {
       this.store.setState(next, true);
     });
   }
-}
-
-function parseRecord<Output>(schema: z.ZodType<Output>, input: unknown, label: string): Output {
-  const result = validateRecord(schema, input, label);
-  if (!result.isValid) throw new ConfigurationError(result.problems);
-  return result.record;
 }
 
 function upsertRecord<Item extends { id: string }>(records: readonly Item[], record: Item): Item[] {

@@ -15,7 +15,7 @@ import { deviceSchema } from './schemas/deviceSchema';
 import { measurementSchema } from './schemas/measurementSchema';
 import { profileSchema } from './schemas/profileSchema';
 import { ruleSchema } from './schemas/ruleSchema';
-import { validateRecord } from './validateRecord';
+import { parseRecord, validateRecord } from './validateRecord';
 
 interface ImportOptions {
   /** Supplies the pairings that imported devices keep. */
@@ -69,7 +69,12 @@ export function parseConfigurationFile(text: string, options: ImportOptions): Co
   const file = parseSections(text);
   const problems: string[] = [];
 
-  function parseRecord<Output>(schema: z.ZodType<Output>, input: unknown, label: string): Output[] {
+  /** Returns the record, or adds to `problems` and returns none. */
+  function collectRecord<Output>(
+    schema: z.ZodType<Output>,
+    input: unknown,
+    label: string,
+  ): Output[] {
     const result = validateRecord(schema, input, label);
     if (result.isValid) return [result.record];
     result.problems.forEach((problem) => problems.push(problem));
@@ -81,21 +86,21 @@ export function parseConfigurationFile(text: string, options: ImportOptions): Co
     return { ...input, id: input.id ?? options.generateId() };
   }
 
-  const [profile] = parseRecord(
+  const [profile] = collectRecord(
     strictProfileSchema,
     omitFields(file.profile, IGNORED_FIELDS.profile),
     'Profile',
   );
-  const [measurement] = parseRecord(strictMeasurementSchema, file.measurement, 'Measurement');
+  const [measurement] = collectRecord(strictMeasurementSchema, file.measurement, 'Measurement');
   const devices = file.devices.flatMap((input, index) =>
-    parseRecord(
+    collectRecord(
       strictDeviceSchema,
       addMissingId(omitFields(input, IGNORED_FIELDS.device)),
       formatRecordLabel('Device', index, input.name),
     ),
   );
   const rules = file.rules.flatMap((input, index) =>
-    parseRecord(
+    collectRecord(
       strictRuleSchema,
       addMissingId(omitFields(input, IGNORED_FIELDS.rule)),
       formatRecordLabel('Rule', index, input.name),
@@ -121,9 +126,7 @@ function parseSections(text: string): z.output<typeof fileSchema> {
       `This file is from a newer version of Scan Browser (schemaVersion ${json.schemaVersion}). Update the app, then import it again.`,
     ]);
   }
-  const result = validateRecord(fileSchema, json, 'File');
-  if (!result.isValid) throw new ConfigurationError(result.problems);
-  return result.record;
+  return parseRecord(fileSchema, json, 'File');
 }
 
 function assertFileSize(byteCount: number): void {

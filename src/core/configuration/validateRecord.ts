@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ConfigurationError } from './ConfigurationError';
 import { describeIssue, formatProblem } from './problemText';
 
 type RecordResult<Output> =
@@ -18,6 +19,17 @@ export function validateRecord<Output>(
     ),
   );
   return { isValid: false, problems };
+}
+
+/** Like `validateRecord`, but throws the problems as a `ConfigurationError`. */
+export function parseRecord<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+  recordLabel: string,
+): Output {
+  const result = validateRecord(schema, input, recordLabel);
+  if (!result.isValid) throw new ConfigurationError(result.problems);
+  return result.record;
 }
 
 /** zod reports all unknown fields of an object as one issue at the object's path. */

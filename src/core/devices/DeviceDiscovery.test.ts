@@ -87,8 +87,9 @@ test('lists nearby beacons', async () => {
 test('limits the number of results', async () => {
   const { advertiseReader, finishSearch } = await startSearch();
 
-  for (let index = 0; index <= MAX_DISCOVERY_RESULT_COUNT; index += 1)
+  for (let index = 0; index <= MAX_DISCOVERY_RESULT_COUNT; index += 1) {
     advertiseReader({ peripheralId: `${index}`, name: 'Ring' });
+  }
 
   expect(finishSearch().readers).toHaveLength(MAX_DISCOVERY_RESULT_COUNT);
 });

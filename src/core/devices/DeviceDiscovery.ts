@@ -28,7 +28,8 @@ interface DeviceDiscoveryOptions extends Pick<DeviceServices, 'radio' | 'bleScan
   scheduler: UpdateScheduler;
 }
 
-function setIfWithinLimit<Value>(results: Map<string, Value>, key: string, value: Value): void {
+/** Ignores a new key once `results` is full. */
+function upsertResult<Value>(results: Map<string, Value>, key: string, value: Value): void {
   if (results.has(key) || results.size < MAX_DISCOVERY_RESULT_COUNT) results.set(key, value);
 }
 
@@ -91,11 +92,11 @@ export class DeviceDiscovery {
       const description = known?.isRecognized && !reader.isRecognized ? known : reader;
       const name = advertisement.name ?? known?.name ?? reader.name;
       const { rssiDbm } = reader;
-      setIfWithinLimit(this.readers, reader.bleId, { ...description, name, rssiDbm });
+      upsertResult(this.readers, reader.bleId, { ...description, name, rssiDbm });
     }
     const beaconId = getBeaconId(advertisement);
     if (beaconId !== null) {
-      setIfWithinLimit(this.beacons, beaconId, { beaconId, rssiDbm: advertisement.rssiDbm });
+      upsertResult(this.beacons, beaconId, { beaconId, rssiDbm: advertisement.rssiDbm });
     }
     if (reader || beaconId !== null) this.options.scheduler.scheduleUpdate(this.publishResults);
   }

@@ -54,19 +54,32 @@ test('stores the time when the app enters the background', async () => {
   expect((await loadLastReadTimes(database)).get(READER_ID)).toBe('2027-01-01T00:00:00.000Z');
 });
 
-test('a burst of reads causes one write and under ten updates a second', async () => {
-  const { devices, clock, database } = await createTestDeviceManager(TCP_READER);
-  const runTransaction = jest.spyOn(database, 'runTransaction');
-  const onUpdate = jest.fn();
-  devices.store.subscribe(onUpdate);
-
-  for (let elapsedMs = 0; elapsedMs < LAST_READ_SAVE_INTERVAL_MS; elapsedMs += 1) {
-    devices.recordResult(createResult({ sequenceNumber: elapsedMs + 1 }));
-    clock.advanceByMs(1);
+describe('a read every millisecond for one save interval', () => {
+  function recordReads({ devices, clock }) {
+    for (let elapsedMs = 0; elapsedMs < LAST_READ_SAVE_INTERVAL_MS; elapsedMs += 1) {
+      devices.recordResult(createResult({ sequenceNumber: elapsedMs + 1 }));
+      clock.advanceByMs(1);
+    }
   }
 
-  expect(runTransaction).toHaveBeenCalledTimes(1);
-  expect(onUpdate.mock.calls.length).toBeLessThan(LAST_READ_SAVE_INTERVAL_MS / 100);
+  test('causes one database write', async () => {
+    const context = await createTestDeviceManager(TCP_READER);
+    const runTransaction = jest.spyOn(context.database, 'runTransaction');
+
+    recordReads(context);
+
+    expect(runTransaction).toHaveBeenCalledTimes(1);
+  });
+
+  test('causes fewer than ten store updates a second', async () => {
+    const context = await createTestDeviceManager(TCP_READER);
+    const onUpdate = jest.fn();
+    context.devices.store.subscribe(onUpdate);
+
+    recordReads(context);
+
+    expect(onUpdate.mock.calls.length).toBeLessThan(LAST_READ_SAVE_INTERVAL_MS / 100);
+  });
 });
 
 test('forgetting a device removes its last read', async () => {

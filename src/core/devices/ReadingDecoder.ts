@@ -3,16 +3,12 @@ import type { Device } from '../configuration/schemas/deviceSchema';
 import type { MeasurementSettings } from '../configuration/schemas/measurementSchema';
 import { decodeEscapes } from './decodeEscapes';
 import { ErrorThrottle } from './ErrorThrottle';
+import { ERROR_PREVIEW_LENGTH, MAX_FRAME_BYTES, OVERSIZED_FRAME_TEXT } from './frameLimits';
 import type { NdefTagAccess } from './ndef/NdefTagAccess';
 import { PARSERS } from './parsers';
 import type { ParserMemory } from './parsers/Parser';
 import { PROTOCOLS } from './protocols';
 import type { InventoryControl } from './protocols/Protocol';
-import {
-  ERROR_PREVIEW_LENGTH,
-  MAX_FRAME_BYTES,
-  OVERSIZED_FRAME_ERROR,
-} from './protocols/support/TextFrameBuffer';
 import type { Reading } from './Reading';
 
 interface ReadingDecoderOptions {
@@ -71,7 +67,7 @@ export function createReadingDecoder(options: ReadingDecoderOptions): ReadingDec
     pushBytes: (bytes) => protocol.pushBytes(bytes),
     pushText(text) {
       if (text.length <= MAX_FRAME_BYTES) emitFrame(text, text);
-      else emitError(OVERSIZED_FRAME_ERROR, text.slice(0, ERROR_PREVIEW_LENGTH));
+      else emitError(OVERSIZED_FRAME_TEXT, text.slice(0, ERROR_PREVIEW_LENGTH));
     },
     dispose() {
       isDisposed = true;

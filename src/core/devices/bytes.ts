@@ -16,6 +16,15 @@ export function normalizeHex(text: string): string | null {
   return /^[0-9A-F]+$/.test(digits) ? digits : null;
 }
 
+/** Returns one character for each byte. Expo's TextDecoder supports only UTF-8. */
+export function decodeLatin1(bytes: Uint8Array | number[]): string {
+  return String.fromCharCode(...bytes);
+}
+
+export function encodeLatin1(text: string): Uint8Array {
+  return Uint8Array.from(text, (character) => character.charCodeAt(0));
+}
+
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }

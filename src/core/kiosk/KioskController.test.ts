@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import * as fc from 'fast-check';
-
 import { FakeScreenWakeLock } from '../../../dev/fakes/FakeScreenWakeLock';
 import { FakeSecureStore } from '../../../dev/fakes/FakeSecureStore';
 import { createTestConfiguration } from '../../../test/support/createTestConfiguration';

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { Clock } from '../common/Clock';
 import type { ScreenWakeLock, SecureStore } from '../common/systemServices';
 import type { Unsubscribe } from '../common/Unsubscribe';
@@ -60,11 +59,9 @@ export class KioskController {
   static async load(options: KioskControllerOptions): Promise<KioskController> {
     const { configuration, screenWakeLock, ...pinOptions } = options;
     // An unreadable secure store must not unlock a kiosk.
-    const isPinExpected = configuration.store.getState().profile.kioskEnabled;
-    const pin = await PinAuthenticator.load({
-      ...pinOptions,
-      isPinExpected: isPinExpected && !options.isNewDatabase,
-    });
+    const { kioskEnabled } = configuration.store.getState().profile;
+    const isPinExpected = kioskEnabled && !options.isNewDatabase;
+    const pin = await PinAuthenticator.load({ ...pinOptions, isPinExpected });
     const controller = new KioskController(pin, configuration, screenWakeLock);
     await controller.applyProfile();
     return controller;

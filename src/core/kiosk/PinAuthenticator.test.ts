@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { FakeSecureStore } from '../../../dev/fakes/FakeSecureStore';
 import { FakeClock } from '../../../test/support/FakeClock';
 import { PinAuthenticator } from './PinAuthenticator';

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { Clock } from '../common/Clock';
 import type { SecureStore } from '../common/systemServices';
 import { Countdown } from './Countdown';

@@ -1,5 +1,4 @@
 import { pbkdf2Sync } from 'node:crypto';
-
 import { hashPin, matchesPinHash } from './pinHash';
 
 test('computes PBKDF2 with SHA-256', () => {

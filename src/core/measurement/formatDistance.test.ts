@@ -1,4 +1,3 @@
-import { measurementSchema } from '../configuration/schemas/measurementSchema';
 import { formatDistance } from './formatDistance';
 
 test.each([
@@ -21,18 +20,3 @@ test.each([
 ])('formats %s m in %s by "%s" as %s', (meters, unit, step, parsedValue, decimalValue) => {
   expect(formatDistance(meters, { unit, step })).toEqual({ parsedValue, decimalValue, unit });
 });
-
-test.each([
-  [' 1/16 ', '1/16'],
-  ['0,005', '0,005'],
-  [0.005, '0.005'],
-])('stores the step %p as typed', (step, expected) => {
-  expect(measurementSchema.parse({ step }).step).toBe(expected);
-});
-
-test.each(['', '0', '0.000', '0/8', '1/0', '-1', 'abc', '1e-3', '0.00000000000000001', null])(
-  'refuses the step %p',
-  (step) => {
-    expect(measurementSchema.safeParse({ step }).error?.issues[0].message).toMatch(/above 0/);
-  },
-);

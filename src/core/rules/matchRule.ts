@@ -21,8 +21,9 @@ export function matchRule(
   for (const rule of listPageRules(rules, url)) {
     if (!acceptsDevice(rule, deviceId)) continue;
     const extraction = extractFields(rule, value);
-    if (extraction.kind === 'extracted')
+    if (extraction.kind === 'extracted') {
       return { kind: 'matched', rule, fields: extraction.fields };
+    }
     if (extraction.kind === 'invalid' || rule.onMismatch === 'reject') {
       return { kind: 'rejected', rule, errorText: extraction.errorText };
     }

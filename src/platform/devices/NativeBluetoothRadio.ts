@@ -1,11 +1,12 @@
 import Storage from 'expo-sqlite/kv-store';
 import BleManager, { BleState } from 'react-native-ble-manager';
+import { ListenerSet } from '../../core/common/ListenerSet';
 import { OperationQueue } from '../../core/common/OperationQueue';
 import type { Unsubscribe } from '../../core/common/Unsubscribe';
 import type { BluetoothRadio, BluetoothState } from '../../core/devices/bluetooth/BluetoothRadio';
 import { hasBluetoothPermissions, requestBluetoothPermissions } from './bluetoothPermissions';
 
-// Neither system tells "never asked" from "denied" without a prompt, so the app remembers it.
+// Neither system distinguishes "never asked" from "denied" without a prompt, so the app stores it.
 const ACCESS_REQUESTED_KEY = 'isBluetoothAccessRequested';
 
 const STATES: Record<BleState, BluetoothState> = {
@@ -20,7 +21,7 @@ const STATES: Record<BleState, BluetoothState> = {
 };
 
 export class NativeBluetoothRadio implements BluetoothRadio {
-  private readonly listeners = new Set<(state: BluetoothState) => void>();
+  private readonly listeners = new ListenerSet<BluetoothState>();
   /** Android shows one permission dialog at a time, and a state read must wait for its answer. */
   private readonly queue = new OperationQueue();
   private startup: Promise<boolean> | null = null;
@@ -37,14 +38,13 @@ export class NativeBluetoothRadio implements BluetoothRadio {
       await Storage.setItem(ACCESS_REQUESTED_KEY, 'true').catch(() => undefined);
       await requestBluetoothPermissions();
       const state = await this.readState();
-      this.notifyListeners(state);
+      this.listeners.emitEvent(state);
       return state;
     });
   }
 
   subscribeToState(listener: (state: BluetoothState) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 
   private async readState(): Promise<BluetoothState> {
@@ -66,7 +66,7 @@ export class NativeBluetoothRadio implements BluetoothRadio {
       BleManager.onDidUpdateState(({ state }) => {
         if (state === BleState.Unknown) return;
         resolve();
-        this.notifyListeners(STATES[state]);
+        this.listeners.emitEvent(STATES[state]);
       });
     });
     try {
@@ -76,9 +76,5 @@ export class NativeBluetoothRadio implements BluetoothRadio {
     }
     if ((await BleManager.checkState()) === BleState.Unknown) await firstKnownState;
     return true;
-  }
-
-  private notifyListeners(state: BluetoothState): void {
-    [...this.listeners].forEach((listener) => listener(state));
   }
 }

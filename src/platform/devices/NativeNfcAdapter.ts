@@ -5,10 +5,11 @@ import NfcManager, {
   NfcEvents,
   NfcTech,
 } from 'react-native-nfc-manager';
+import { ListenerSet } from '../../core/common/ListenerSet';
 import { OperationQueue } from '../../core/common/OperationQueue';
 import type { Unsubscribe } from '../../core/common/Unsubscribe';
 import { runOnAbort } from '../../core/devices/abortSignals';
-import { NdefError } from '../../core/devices/ndef/NdefTagAccess';
+import { NdefError } from '../../core/devices/ndef/NdefError';
 import type {
   NfcAdapter,
   NfcState,
@@ -37,14 +38,14 @@ function mapSessionError(error: unknown): unknown {
 
 export class NativeNfcAdapter implements NfcAdapter {
   readonly readsOnRequestOnly = Platform.OS === 'ios';
-  private readonly stateListeners = new Set<(state: NfcState) => void>();
+  private readonly stateListeners = new ListenerSet<NfcState>();
   /** The library has one registration and one request, and a request changes the registration. */
   private readonly queue = new OperationQueue();
 
   constructor() {
     // Android only. The library keeps a single listener for each event.
     NfcManager.setEventListener(NfcEvents.StateChanged, ({ state }) => {
-      [...this.stateListeners].forEach((listener) => listener(state === 'on' ? 'on' : 'off'));
+      this.stateListeners.emitEvent(state === 'on' ? 'on' : 'off');
     });
   }
 
@@ -59,8 +60,7 @@ export class NativeNfcAdapter implements NfcAdapter {
   }
 
   subscribeToState(listener: (state: NfcState) => void): Unsubscribe {
-    this.stateListeners.add(listener);
-    return () => void this.stateListeners.delete(listener);
+    return this.stateListeners.addListener(listener);
   }
 
   listenForTags(listener: (content: NfcTagContent) => void, signal: AbortSignal): Promise<void> {

@@ -18,7 +18,7 @@ import { normalizeUuid } from '../../core/devices/bluetooth/normalizeUuid';
 /** Android stays at 20-byte packets unless asked, and some readers cut a value off at one packet. */
 const REQUESTED_MTU_BYTES = 517;
 
-function removeOnAbort(signal: AbortSignal, subscription: EventSubscription): void {
+function unsubscribeOnAbort(signal: AbortSignal, subscription: EventSubscription): void {
   runOnAbort(signal, () => subscription.remove());
 }
 
@@ -72,7 +72,7 @@ function createPeripheral(
           normalizeUuid(event.service) === serviceUuid;
         if (isMatch) listener(Uint8Array.from(event.value));
       });
-      removeOnAbort(signal, subscription);
+      unsubscribeOnAbort(signal, subscription);
       return BleManager.startNotification(peripheralId, serviceUuid, charUuid);
     },
     async read({ serviceUuid, charUuid }) {
@@ -93,12 +93,12 @@ export const nativeBleCentral: BleCentral = {
     const reportFailure = (): void => {
       if (!signal.aborted) listener.onFailure();
     };
-    removeOnAbort(
+    unsubscribeOnAbort(
       signal,
       BleManager.onDiscoverPeripheral((item) => listener.onAdvertisement(mapAdvertisement(item))),
     );
     // Status 0 follows stopScan(); any other is one of Android's scan errors.
-    removeOnAbort(
+    unsubscribeOnAbort(
       signal,
       BleManager.onStopScan(({ status }) => (status ? reportFailure() : undefined)),
     );
@@ -115,8 +115,8 @@ export const nativeBleCentral: BleCentral = {
     runOnAbort(signal, () => void BleManager.disconnect(peripheralId).catch(() => undefined));
     await BleManager.connect(peripheralId);
     throwIfAborted(signal);
-    // Subscribing earlier would also hear the end of the previous connection.
-    removeOnAbort(
+    // Subscribing earlier would also report the end of the previous connection.
+    unsubscribeOnAbort(
       signal,
       BleManager.onDisconnectPeripheral(({ peripheral }) => {
         if (peripheral === peripheralId) onDisconnect();

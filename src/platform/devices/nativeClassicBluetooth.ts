@@ -2,7 +2,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import BluetoothClassic from 'react-native-bluetooth-classic';
 import { runOnAbort, throwIfAborted } from '../../core/devices/abortSignals';
 import type { ClassicBluetooth } from '../../core/devices/bluetooth/ClassicBluetooth';
-import { formatHex } from '../../core/devices/bytes';
+import { encodeLatin1, formatHex } from '../../core/devices/bytes';
 
 const ENABLED_POLL_INTERVAL_MS = 100;
 const MAX_ENABLED_POLL_COUNT = 20;
@@ -18,8 +18,7 @@ const CONNECTION_OPTIONS = isIos
 
 /** iOS gives a line without its delimiter; Android gives a chunk as base64. */
 function decodeMessage(data: string): Uint8Array {
-  const byteString = isIos ? data + IOS_DELIMITER : atob(data);
-  return Uint8Array.from(byteString, (character) => character.charCodeAt(0));
+  return encodeLatin1(isIos ? data + IOS_DELIMITER : atob(data));
 }
 
 /** On iOS the library's first call creates a central manager, which starts out as disabled. */
@@ -43,7 +42,10 @@ export const nativeClassicBluetooth: ClassicBluetooth = {
     throwIfAborted(signal);
     // The library cannot cancel an attempt, so one that succeeds late is disconnected at once.
     await BluetoothClassic.connectToDevice(address, CONNECTION_OPTIONS);
-    runOnAbort(signal, () => void BluetoothClassic.disconnectFromDevice(address).catch(() => {}));
+    runOnAbort(
+      signal,
+      () => void BluetoothClassic.disconnectFromDevice(address).catch(() => undefined),
+    );
     throwIfAborted(signal);
 
     const subscriptions = [

@@ -5,15 +5,16 @@ import NfcManager, {
   type NdefRecord,
   type TagEvent,
 } from 'react-native-nfc-manager';
+import { decodeLatin1 } from '../../core/devices/bytes';
 import { decodeNdefMessage, encodeNdefMessage } from '../../core/devices/ndef/ndefMessage';
-import { NdefError } from '../../core/devices/ndef/NdefTagAccess';
+import { NdefError } from '../../core/devices/ndef/NdefError';
 import type { NfcTag, NfcTagContent } from '../../core/devices/nfc/NfcAdapter';
 
 /** Both systems hand over parsed records, whose `type` is bytes; the encoder expects text. */
 function encodeRecords(records: NdefRecord[] = []): Uint8Array {
   const encodableRecords = records.map(({ tnf, type, payload }) => ({
     tnf,
-    type: typeof type === 'string' ? type : String.fromCharCode(...type),
+    type: typeof type === 'string' ? type : decodeLatin1(type),
     id: [],
     payload,
   }));

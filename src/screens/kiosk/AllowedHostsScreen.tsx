@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { normalizeHost, SUBDOMAIN_WILDCARD } from '../../core/browser/normalizeHost';
-import { decideNavigation } from '../../core/kiosk/navigationPolicy';
+import { decideNavigation } from '../../core/browser/navigationPolicy';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';

@@ -1,11 +1,9 @@
+import { listSchemaErrors } from '../../../../test/support/listSchemaErrors';
 import { deviceSchema } from './deviceSchema';
 
 const adapter = { id: 'a', name: 'Scale', kind: 'wifiSerial', host: '10.0.4.21', port: 4001 };
 const parseDevice = (fields) => deviceSchema.parse({ ...adapter, ...fields });
-const listErrors = (fields) =>
-  (deviceSchema.safeParse({ ...adapter, ...fields }).error?.issues ?? []).map(
-    ({ path, message }) => `${path.join('.')}: ${message}`,
-  );
+const listErrors = (fields) => listSchemaErrors(deviceSchema, { ...adapter, ...fields });
 
 test('gives every omitted field its default', () => {
   expect(deviceSchema.parse({ id: 'a', name: 'Scanner', kind: 'ble' })).toEqual({

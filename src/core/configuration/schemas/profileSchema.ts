@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { normalizeHost } from '../../browser/normalizeHost';
 import { parseAddress } from '../../browser/parseAddress';
-import { createIntegerField } from './integerField';
+import { createIntegerField, type IntegerRange } from './integerField';
 
 export const DEDUP_RANGE_SECONDS = { min: 1, max: 600 };
 const IDLE_RESET_RANGE_SECONDS = { min: 30, max: 3600 };
@@ -10,10 +10,7 @@ const MAX_ADDRESS_LENGTH = 2000;
 const INVALID_ADDRESS_TEXT = 'Enter a web address, such as wms.example.com/receiving.';
 const INVALID_HOST_TEXT = 'Enter a host, such as wms.example.com or *.example.com.';
 
-function createSecondsField(range: {
-  min: number;
-  max: number;
-}): z.ZodType<number, number | string> {
+function createSecondsField(range: IntegerRange): z.ZodType<number, number | string> {
   return createIntegerField(
     range,
     `Enter a whole number from ${range.min} to ${range.max} seconds.`,

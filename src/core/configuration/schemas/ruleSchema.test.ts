@@ -1,11 +1,9 @@
+import { listSchemaErrors } from '../../../../test/support/listSchemaErrors';
 import { ruleSchema } from './ruleSchema';
 
 const minimalRule = { id: 'rule', name: 'SKU', urlPattern: '*', selector: '#sku' };
 
-function listIssues(overrides) {
-  const { error } = ruleSchema.safeParse({ ...minimalRule, ...overrides });
-  return error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-}
+const listErrors = (overrides) => listSchemaErrors(ruleSchema, { ...minimalRule, ...overrides });
 
 test.each([
   [{ urlPattern: ' */receiving* ' }, { urlPattern: '*/receiving*' }],
@@ -51,5 +49,5 @@ test.each([
   [{ gs1Targets: [{ ai: 'lot', selector: '#lot' }] }, 'gs1Targets.0.ai: Enter a GS1 application'],
   [{ gs1Targets: [{ ai: '10', selector: '' }] }, 'gs1Targets.0.selector: Pick a field'],
 ])('refuses invalid rule %#', (overrides, expected) => {
-  expect(listIssues(overrides)).toEqual([expect.stringContaining(expected)]);
+  expect(listErrors(overrides)).toEqual([expect.stringContaining(expected)]);
 });

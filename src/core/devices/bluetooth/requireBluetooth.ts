@@ -2,7 +2,7 @@ import { runOnAbort, throwIfAborted } from '../abortSignals';
 import { ConnectionError, type ConnectionFailure } from '../transports/ConnectionError';
 import type { BluetoothRadio, BluetoothState } from './BluetoothRadio';
 
-const FAILURES: Record<Exclude<BluetoothState, 'on'>, ConnectionFailure> = {
+const FAILURES_BY_STATE: Record<Exclude<BluetoothState, 'on'>, ConnectionFailure> = {
   unknown: 'unreachable',
   off: 'bluetoothOff',
   denied: 'bluetoothDenied',
@@ -21,7 +21,7 @@ export async function requireBluetooth(
 ): Promise<void> {
   let state = await radio.getState();
   if (state === 'unknown') state = await radio.requestAccess();
-  if (state !== 'on') throw new ConnectionError(FAILURES[state]);
+  if (state !== 'on') throw new ConnectionError(FAILURES_BY_STATE[state]);
   throwIfAborted(signal);
 
   // Switching the radio off does not always produce a disconnect event for each reader.

@@ -1,24 +1,20 @@
+import {
+  createDuplex,
+  createInput,
+  createNordicUuid,
+  createOutput,
+} from '../../../../dev/fakes/devices/fakeCharacteristics';
 import { selectCharacteristics } from './selectCharacteristics';
 
 const AUTOMATIC = { serviceUuid: null, charUuid: null };
-const createInput = (serviceUuid, charUuid) => ({
-  serviceUuid,
-  charUuid,
-  canSubscribe: true,
-  writeMode: null,
-});
-const createOutput = (serviceUuid, charUuid) => ({
-  serviceUuid,
-  charUuid,
-  canSubscribe: false,
-  writeMode: 'withResponse',
-});
-const createNordicUuid = (digit) => `6e40000${digit}-b5a3-f393-e0a9-e50e24dcca9e`;
+const NORDIC_SERVICE_UUID = createNordicUuid('6e400001');
+const NORDIC_RX_UUID = createNordicUuid('6e400002');
+const NORDIC_TX_UUID = createNordicUuid('6e400003');
 const vendorInput = createInput('ae30', 'ae02');
 
 test.each([
-  ['Nordic UART', createNordicUuid(1), createNordicUuid(3), createNordicUuid(2)],
-  ['Nordic UART with swapped roles', createNordicUuid(1), createNordicUuid(2), createNordicUuid(3)],
+  ['Nordic UART', NORDIC_SERVICE_UUID, NORDIC_TX_UUID, NORDIC_RX_UUID],
+  ['Nordic UART with swapped roles', NORDIC_SERVICE_UUID, NORDIC_RX_UUID, NORDIC_TX_UUID],
   ['FFF0', 'fff0', 'fff1', 'fff2'],
   [
     'Microchip',
@@ -46,7 +42,7 @@ test.each([
   ['HM-10', 'ffe0', 'ffe1'],
   ['u-blox', '2456e1b9-26e2-8f83-e744-f34f01e9d701', '2456e1b9-26e2-8f83-e744-f34f01e9d703'],
 ])('uses one characteristic of %s in both directions', (_name, serviceUuid, charUuid) => {
-  const duplex = { serviceUuid, charUuid, canSubscribe: true, writeMode: 'withoutResponse' };
+  const duplex = createDuplex(serviceUuid, charUuid);
 
   expect(selectCharacteristics([vendorInput, duplex], AUTOMATIC)).toMatchObject({
     input: duplex,

@@ -82,7 +82,8 @@ export class ConnectionRegistry {
       onReading,
       onStatusChange: onChange,
       // The connection already uses the settings. If the save fails, the next one detects them again.
-      onSettingsDetected: (detected) => void configuration.saveDevice(detected).catch(() => {}),
+      onSettingsDetected: (detected) =>
+        void configuration.saveDevice(detected).catch(() => undefined),
     });
     this.connections.set(device.id, connection);
     if (device.autoConnect) connection.connect();

@@ -1,3 +1,4 @@
+import { FAKE_BLE_IDS } from '../../../../dev/fakes/devices/fakeBleReaders';
 import {
   createTestDeviceManager,
   encodeText,
@@ -5,7 +6,7 @@ import {
   TCP_READER,
 } from '../../../../test/support/createTestDeviceManager';
 
-const startWithFault = (fault, fields) =>
+const startManagerWithFault = (fault, fields) =>
   createTestDeviceManager(
     { ...TCP_READER, ...fields },
     { arrange: ({ tcp }) => tcp.setFault(fault) },
@@ -29,7 +30,8 @@ describe('connecting', () => {
   });
 
   test('connects a device without autoConnect only on request', async () => {
-    const { devices, getStatus, flushPromises } = await startWithFault(null, {
+    const { devices, getStatus, flushPromises } = await createTestDeviceManager({
+      ...TCP_READER,
       autoConnect: false,
     });
     expect(getStatus().state).toBe('disconnected');
@@ -41,7 +43,7 @@ describe('connecting', () => {
   });
 
   test('cancels an attempt after 10 s', async () => {
-    const { clock, tcp, getStatus } = await startWithFault('timeout');
+    const { clock, tcp, getStatus } = await startManagerWithFault('timeout');
     await clock.advanceByMsAsync(9_999);
     expect(getStatus().state).toBe('connecting');
 
@@ -55,7 +57,7 @@ describe('connecting', () => {
     ['refused', /Check the port/],
     ['localNetworkDenied', /allow Local Network/],
   ])('describes the failure %s', async (failure, errorPattern) => {
-    const { getStatus } = await startWithFault(failure);
+    const { getStatus } = await startManagerWithFault(failure);
 
     expect(getStatus()).toMatchObject({
       state: 'error',
@@ -67,14 +69,14 @@ describe('connecting', () => {
 
 describe('retrying', () => {
   test('retries after 2, 5 and 10 s, then every 10 s', async () => {
-    const context = await startWithFault('refused');
+    const context = await startManagerWithFault('refused');
 
     expect(await measureRetryDelaysMs(context, 5)).toEqual([2_000, 5_000, 10_000, 10_000, 10_000]);
     expect(context.tcp.attemptCount).toBe(6);
   });
 
   test('starts the schedule over after a connection', async () => {
-    const context = await startWithFault('refused');
+    const context = await startManagerWithFault('refused');
     await measureRetryDelaysMs(context, 3);
     context.tcp.setFault(null);
     await measureRetryDelaysMs(context, 1);
@@ -97,7 +99,7 @@ describe('retrying', () => {
   });
 
   test('does not retry without autoConnect', async () => {
-    const { devices, clock, tcp, getStatus } = await startWithFault('refused', {
+    const { devices, clock, tcp, getStatus } = await startManagerWithFault('refused', {
       autoConnect: false,
     });
 
@@ -109,7 +111,7 @@ describe('retrying', () => {
   });
 
   test('stops retrying after a manual disconnect, also on returning to the foreground', async () => {
-    const { devices, clock, tcp, appLifecycle, getStatus } = await startWithFault('refused');
+    const { devices, clock, tcp, appLifecycle, getStatus } = await startManagerWithFault('refused');
 
     devices.disconnectDevice(READER_ID);
     appLifecycle.setForeground(true);
@@ -120,7 +122,7 @@ describe('retrying', () => {
   });
 
   test('stops retrying after the device is forgotten', async () => {
-    const { devices, configuration, clock, tcp } = await startWithFault('refused');
+    const { devices, configuration, clock, tcp } = await startManagerWithFault('refused');
 
     await configuration.forgetDevice(READER_ID);
     await clock.advanceByMsAsync(60_000);
@@ -144,7 +146,7 @@ describe('retrying', () => {
 
 describe('background and back', () => {
   test('retries a lost reader at once', async () => {
-    const { tcp, appLifecycle, getStatus, flushPromises } = await startWithFault('refused');
+    const { tcp, appLifecycle, getStatus, flushPromises } = await startManagerWithFault('refused');
     appLifecycle.setForeground(false);
     tcp.setFault(null);
 
@@ -171,7 +173,7 @@ describe('background and back', () => {
   test('keeps a Bluetooth connection', async () => {
     const { appLifecycle, getStatus } = await createTestDeviceManager({
       kind: 'ble',
-      bleId: 'fake-scanner',
+      bleId: FAKE_BLE_IDS.scanner,
     });
 
     appLifecycle.setForeground(false);
@@ -232,21 +234,24 @@ describe('changing settings', () => {
   test('moves to the transport of a new kind', async () => {
     const { tcp, ble, updateReader } = await createTestDeviceManager(TCP_READER);
 
-    await updateReader({ kind: 'ble', bleId: 'fake-scanner' });
+    await updateReader({ kind: 'ble', bleId: FAKE_BLE_IDS.scanner });
 
     expect(tcp.socketCount).toBe(0);
-    expect(ble.getPeripheral('fake-scanner').isConnected).toBe(true);
+    expect(ble.getPeripheral(FAKE_BLE_IDS.scanner).isConnected).toBe(true);
   });
 
   test('connects when autoConnect is switched on', async () => {
-    const { updateReader, getStatus } = await startWithFault(null, { autoConnect: false });
+    const { updateReader, getStatus } = await createTestDeviceManager({
+      ...TCP_READER,
+      autoConnect: false,
+    });
 
     await updateReader({ autoConnect: true });
 
     expect(getStatus().state).toBe('connected');
   });
 
-  test('leaves a manually disconnected reader alone', async () => {
+  test('does not reconnect a manually disconnected reader', async () => {
     const { devices, updateReader, getStatus } = await createTestDeviceManager(TCP_READER);
     devices.disconnectDevice(READER_ID);
 

@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from '../../common/Clock';
 import { decodeEscapes } from '../decodeEscapes';
 
-export const POLL_INTERVAL_MS = 1_000;
+const POLL_INTERVAL_MS = 1_000;
 const MAX_UNANSWERED_POLL_COUNT = 3;
 
 interface DevicePollerOptions {

@@ -68,13 +68,21 @@ describe('inventory', () => {
     expect(getStatus().inventory).toBeNull();
   });
 
-  test('starts and stops', async () => {
+  test('sends the inventory command on start', async () => {
     const { devices, writes, getStatus } = await connectReader({ protocol: 'tslAscii' });
 
     devices.startInventory(READER_ID);
+
     expect(getStatus().inventory).toBe('running');
     expect(writes.at(-1)).toMatch(/^\.iv/);
+  });
+
+  test('stops on request', async () => {
+    const { devices, getStatus } = await connectReader({ protocol: 'tslAscii' });
+    devices.startInventory(READER_ID);
+
     devices.stopInventory(READER_ID);
+
     expect(getStatus().inventory).toBe('stopped');
   });
 

@@ -8,6 +8,9 @@ test('fails a write that does not read back', async () => {
     writeMessage: async () => undefined,
   };
   const tagAccess = createNdefTagAccess((_signal, action) => action(tag));
-  const writing = tagAccess.writeNdef({ kind: 'text', payload: 'A' }, new AbortController().signal);
-  await expect(writing).rejects.toThrow('Write failed, hold tag steady');
+  const writeOperation = tagAccess.writeNdef(
+    { kind: 'text', payload: 'A' },
+    new AbortController().signal,
+  );
+  await expect(writeOperation).rejects.toThrow('Write failed, hold tag steady');
 });

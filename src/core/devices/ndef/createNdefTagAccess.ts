@@ -1,6 +1,7 @@
 import { formatHex } from '../bytes';
 import { decodeNdefMessage, encodeNdefMessage } from './ndefMessage';
-import { NdefError, toNdefError, type NdefTagAccess } from './NdefTagAccess';
+import { NdefError, toNdefError } from './NdefError';
+import type { NdefTagAccess } from './NdefTagAccess';
 
 /** A tag in a reader's field. */
 export interface NdefTag {
@@ -30,7 +31,7 @@ export function createNdefTagAccess(runWithTag: RunWithTag): NdefTagAccess {
     },
     async writeNdef(record, signal) {
       try {
-        await runWithTag(signal, (tag) => writeAndVerify(tag, encodeNdefMessage([record])));
+        await runWithTag(signal, (tag) => writeAndVerifyMessage(tag, encodeNdefMessage([record])));
       } catch (error) {
         throw toNdefError(error, 'writeFailed');
       }
@@ -38,7 +39,7 @@ export function createNdefTagAccess(runWithTag: RunWithTag): NdefTagAccess {
   };
 }
 
-async function writeAndVerify(tag: NdefTag, message: Uint8Array): Promise<void> {
+async function writeAndVerifyMessage(tag: NdefTag, message: Uint8Array): Promise<void> {
   if (!tag.isWritable) throw new NdefError('readOnly');
   if (message.length > tag.capacityBytes) throw new NdefError('tooLarge');
   await tag.writeMessage(message);

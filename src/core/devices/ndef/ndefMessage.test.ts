@@ -9,13 +9,15 @@ test.each(listReaderVectors('ndef-text-payload'))('decodes $id', ({ inputHex, ex
   expect(decodeTextPayload(hexToBytes(inputHex))).toBe(expected.text);
 });
 
-test.each(listReaderVectors('ndef-uri-payload'))(
-  'decodes and encodes $id',
-  ({ inputHex, expected }) => {
+describe.each(listReaderVectors('ndef-uri-payload'))('$id', ({ inputHex, expected }) => {
+  test('is decoded', () => {
     expect(decodeUriPayload(hexToBytes(inputHex))).toBe(expected.uri);
+  });
+
+  test('is encoded', () => {
     expect(formatHex(encodeUriPayload(expected.uri))).toBe(inputHex);
-  },
-);
+  });
+});
 
 test('encodes a text record as published', () => {
   const message = encodeNdefMessage([{ kind: 'text', payload: 'BIN-42' }]);

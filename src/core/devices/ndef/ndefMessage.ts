@@ -1,12 +1,13 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import { createDataView } from '../bytes';
+import { createDataView, decodeLatin1 } from '../bytes';
 import {
   decodeTextPayload,
   decodeUriPayload,
   encodeTextPayload,
   encodeUriPayload,
 } from './ndefPayloads';
-import { NdefError, type NdefRecord } from './NdefTagAccess';
+import { NdefError } from './NdefError';
+import type { NdefRecord } from './NdefTagAccess';
 
 const FIRST_RECORD_FLAG = 0x80;
 const LAST_RECORD_FLAG = 0x40;
@@ -83,7 +84,7 @@ function splitRecords(message: Uint8Array): RawRecord[] {
     const typeLength = readUint8();
     const payloadLength = header & SHORT_RECORD_FLAG ? readUint8() : readUint32();
     const idLength = header & ID_FLAG ? readUint8() : 0;
-    const type = String.fromCharCode(...readBytes(typeLength));
+    const type = decodeLatin1(readBytes(typeLength));
     readBytes(idLength);
     const payload = readBytes(payloadLength);
 

@@ -1,6 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { createDataView } from '../bytes';
-import { NdefError } from './NdefTagAccess';
+import { NdefError } from './NdefError';
 
 const UTF16_FLAG = 0x80;
 const LANGUAGE_LENGTH_MASK = 0x3f;

@@ -1,4 +1,4 @@
-import { createType2Tag } from '../../../../dev/fakes/FakePn532';
+import { createType2Tag } from '../../../../dev/fakes/devices/FakePn532';
 import { listReaderVectors } from '../../../../test/support/listReaderVectors';
 import { formatHex } from '../bytes';
 import { openType2Tag } from './openType2Tag';

@@ -10,12 +10,13 @@ const startNfc = (parser, arrange) =>
 const startIphoneNfc = () => startNfc('hexUid', ({ nfc }) => (nfc.readsOnRequestOnly = true));
 
 /** Starts an NDEF action of Device detail and taps the tag. */
-function runWithTap({ devices, nfc }, action) {
+function runActionWithTag({ devices, nfc }, action) {
   const result = action(devices.getTagAccess(READER_ID), new AbortController().signal);
   nfc.presentTag();
   return result;
 }
-const writeBin = (tagAccess, signal) => tagAccess.writeNdef(BIN_RECORD, signal);
+const writeBinRecord = (tagAccess, signal) => tagAccess.writeNdef(BIN_RECORD, signal);
+const readRecords = (tagAccess, signal) => tagAccess.readNdef(signal);
 
 describe('reads into the page', () => {
   test.each([
@@ -52,13 +53,21 @@ describe('reads into the page', () => {
 });
 
 describe('NDEF actions', () => {
-  test('a written text is read back and neither tap is posted', async () => {
+  test('a written text is read back', async () => {
     const context = await startNfc('hexUid');
 
-    await runWithTap(context, writeBin);
-    const records = await runWithTap(context, (tagAccess, signal) => tagAccess.readNdef(signal));
+    await runActionWithTag(context, writeBinRecord);
+    const records = await runActionWithTag(context, readRecords);
 
     expect(records).toEqual([BIN_RECORD]);
+  });
+
+  test('a tag that answers an action is not posted', async () => {
+    const context = await startNfc('hexUid');
+
+    await runActionWithTag(context, writeBinRecord);
+    await runActionWithTag(context, readRecords);
+
     expect(context.readings).toEqual([]);
   });
 
@@ -70,7 +79,7 @@ describe('NDEF actions', () => {
   ])('a write to a tag with %j fails with %s', async (fault, code) => {
     const context = await startNfc('hexUid', ({ nfc }) => Object.assign(nfc.tag, fault));
 
-    await expect(runWithTap(context, writeBin)).rejects.toMatchObject({ code });
+    await expect(runActionWithTag(context, writeBinRecord)).rejects.toMatchObject({ code });
   });
 
   test('tags are posted again after a cancelled action', async () => {

@@ -1,6 +1,7 @@
 import { runOnAbort } from '../abortSignals';
 import { createNdefTagAccess } from '../ndef/createNdefTagAccess';
-import { toNdefError, type NdefTagAccess } from '../ndef/NdefTagAccess';
+import { toNdefError } from '../ndef/NdefError';
+import type { NdefTagAccess } from '../ndef/NdefTagAccess';
 import type { NfcAdapter, NfcTag, NfcTagContent } from './NfcAdapter';
 
 interface TagListener {

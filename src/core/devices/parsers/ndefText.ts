@@ -1,13 +1,13 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
-import { normalizeHex } from '../bytes';
+import { encodeLatin1, normalizeHex } from '../bytes';
 import { decodeNdefMessage } from '../ndef/ndefMessage';
 import { defineParser } from './Parser';
 
-/** Accepts an NDEF message as hex, or as a byte string with one character for each byte. */
+/** Accepts an NDEF message as hex, or as its bytes in Latin-1. */
 export const createNdefTextParser = defineParser((text) => {
   const hex = normalizeHex(text);
   try {
-    const message = hex ? hexToBytes(hex) : Uint8Array.from(text, (byte) => byte.charCodeAt(0));
+    const message = hex ? hexToBytes(hex) : encodeLatin1(text);
     const [record] = decodeNdefMessage(message);
     return record?.payload
       ? { kind: 'value', parsedValue: record.payload }

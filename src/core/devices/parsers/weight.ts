@@ -9,7 +9,7 @@ const MAX_STREAM_INTERVAL_MS = 1000;
 const MAX_PARTIAL_LINE_DELAY_MS = 250;
 /** Also matches the end of a line in another format: `29.07 g` of the unstable `S D 129.07 g`. */
 const HEADERLESS_LINE_PATTERN = /^[^A-Z]/;
-const UNSTABLE_WEIGHT_ERROR = 'Weight was not stable. Let it settle and send it again.';
+const UNSTABLE_WEIGHT_TEXT = 'Weight was not stable. Let it settle and send it again.';
 
 export const createWeightParser: CreateParser = (context) => new WeightParser(context);
 
@@ -54,15 +54,11 @@ class WeightParser implements Parser {
     if (line.kind === 'error') return this.reportErrorOnce({ ...line, rawValue });
 
     const isZero = Number(line.value) === 0;
-    if (isZero) {
-      this.hasPostedLoad = false;
-      memory.postedWeight = undefined;
-      this.reportedErrorTexts.clear();
-    }
+    if (isZero) this.clearLoad();
     if (!line.isStable) {
-      const error: ErrorReading = { kind: 'error', rawValue, errorText: UNSTABLE_WEIGHT_ERROR };
+      const error: ErrorReading = { kind: 'error', rawValue, errorText: UNSTABLE_WEIGHT_TEXT };
       if (isKeyboard) this.reportErrorOnce(error);
-      else if (isPrintKey || (isFirstLine && !isPolled)) this.reportUnlessStreaming(error);
+      else if (isPrintKey || (isFirstLine && !isPolled)) this.reportErrorUnlessStreaming(error);
     } else if (isPrintKey || !isZero) {
       this.handleStableWeight(line, rawValue, isPrintKey);
     }
@@ -72,10 +68,16 @@ class WeightParser implements Parser {
     this.cancelUnstableTimer?.();
   }
 
+  private clearLoad(): void {
+    this.hasPostedLoad = false;
+    this.context.memory.postedWeight = undefined;
+    this.reportedErrorTexts.clear();
+  }
+
   private handleStableWeight(weight: ScaleWeight, rawValue: string, isPrintKey: boolean): void {
     const { value, unit } = weight;
-    const { memory } = this.context;
-    const { weightUnit } = this.context.device;
+    const { device, memory } = this.context;
+    const { weightUnit } = device;
     if (unit !== weightUnit) {
       const errorText = `Scale sent ${unit}, but this device is set to ${weightUnit}. Change one of them.`;
       this.reportErrorOnce({ kind: 'error', rawValue, errorText, receivedUnit: unit ?? undefined });
@@ -90,7 +92,7 @@ class WeightParser implements Parser {
   }
 
   /** An unstable line that no other follows was a press of the print key, and nothing was posted. */
-  private reportUnlessStreaming(error: ErrorReading): void {
+  private reportErrorUnlessStreaming(error: ErrorReading): void {
     this.cancelUnstableTimer = this.context.clock.startTimer(MAX_STREAM_INTERVAL_MS, () =>
       this.reportErrorOnce(error),
     );

@@ -1,7 +1,7 @@
 import { createDataView, formatSpacedHex } from '../bytes';
 import type { CreateProtocol, ProtocolContext } from './Protocol';
 import { BinaryFramer } from './support/BinaryFramer';
-import { emitDistance, MEASUREMENT_FAILED_ERROR } from './support/emitDistance';
+import { emitDistance, MEASUREMENT_FAILED_TEXT } from './support/emitDistance';
 
 // Command or event: C0, command, length, data, CRC. Reply: status, length, data, CRC.
 const COMMAND_HEADER = 0xc0;
@@ -62,7 +62,7 @@ function handleFrame(context: ProtocolContext, frame: Uint8Array): void {
     case EVENT_KIND.distance:
       return emitDistance(context, view.getFloat32(EVENT_RESULT_OFFSET, true), frame);
     case EVENT_KIND.error:
-      return context.emitError(MEASUREMENT_FAILED_ERROR, formatSpacedHex(frame));
+      return context.emitError(MEASUREMENT_FAILED_TEXT, formatSpacedHex(frame));
     default:
       return context.emitError('Set the meter to measure a single length.', formatSpacedHex(frame));
   }

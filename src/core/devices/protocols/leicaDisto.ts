@@ -1,7 +1,7 @@
 import { createDataView, formatSpacedHex } from '../bytes';
+import { ERROR_PREVIEW_LENGTH } from '../frameLimits';
 import type { CreateProtocol } from './Protocol';
 import { emitDistance } from './support/emitDistance';
-import { ERROR_PREVIEW_LENGTH } from './support/TextFrameBuffer';
 
 const FLOAT32_BYTES = 4;
 

@@ -1,6 +1,6 @@
 import { createTestDecoder, ERROR } from '../../../../test/support/createTestDecoder';
 import { listReaderVectors } from '../../../../test/support/listReaderVectors';
-import { MAX_FRAME_BYTES } from './support/TextFrameBuffer';
+import { MAX_FRAME_BYTES } from '../frameLimits';
 
 test('ends a line at CR, LF or CRLF and ignores empty lines', () => {
   const { sendText, listOutcomes } = createTestDecoder();

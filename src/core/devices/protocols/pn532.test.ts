@@ -1,5 +1,5 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
-import { createType2Tag, FakePn532 } from '../../../../dev/fakes/FakePn532';
+import { createType2Tag, FakePn532 } from '../../../../dev/fakes/devices/FakePn532';
 import { createTestDecoder, ERROR } from '../../../../test/support/createTestDecoder';
 import { listReaderVectors } from '../../../../test/support/listReaderVectors';
 import { formatHex } from '../bytes';
@@ -127,16 +127,16 @@ describe('NDEF access', () => {
   test('leaves an empty message when the tag is removed during a write', async () => {
     const { tagAccess, completeOperation } = connectReader();
     const tag = { ...createType2Tag(BIN_42_MEMORY), remainingWriteCount: 2 };
-    const writing = tagAccess.writeNdef({ kind: 'text', payload: 'Another bin' }, signal);
-    expect(await completeOperation(writing, tag)).toBe('Write failed, hold tag steady');
+    const writeOperation = tagAccess.writeNdef({ kind: 'text', payload: 'Another bin' }, signal);
+    expect(await completeOperation(writeOperation, tag)).toBe('Write failed, hold tag steady');
     expect(await completeOperation(tagAccess.readNdef(signal), tag)).toEqual([]);
   });
 
   test('ends a waiting operation on abort', async () => {
     const controller = new AbortController();
-    const reading = connectReader().tagAccess.readNdef(controller.signal);
+    const readOperation = connectReader().tagAccess.readNdef(controller.signal);
     controller.abort();
-    await expect(reading).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(readOperation).rejects.toMatchObject({ code: 'cancelled' });
   });
 
   test('reports a reader that does not answer', async () => {

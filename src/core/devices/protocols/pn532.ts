@@ -1,8 +1,10 @@
 import type { CancelTimer } from '../../common/Clock';
 import { formatHex, formatSpacedHex } from '../bytes';
 import { createNdefTagAccess, type NdefTag } from '../ndef/createNdefTagAccess';
-import { NdefError, toNdefError, type NdefTagAccess } from '../ndef/NdefTagAccess';
-import { openType2Tag, READ_BLOCK_BYTES } from '../ndef/openType2Tag';
+import { NdefError, toNdefError } from '../ndef/NdefError';
+import type { NdefTagAccess } from '../ndef/NdefTagAccess';
+import { openType2Tag } from '../ndef/openType2Tag';
+import { READ_BLOCK_BYTES } from '../ndef/Type2Memory';
 import type { CreateProtocol, Protocol, ProtocolContext } from './Protocol';
 import { Pn532Link } from './support/Pn532Link';
 
@@ -153,12 +155,8 @@ class Pn532Protocol implements Protocol {
     const parameters = [TARGET_NUMBER, ...tagCommand];
     const response = await this.link.sendCommand(COMMAND.dataExchange, parameters);
     const status = response?.[0];
-    if (
-      !response ||
-      status === undefined ||
-      status & STATUS_MASK ||
-      response.length <= dataLength
-    ) {
+    const isSuccess = status !== undefined && (status & STATUS_MASK) === 0;
+    if (!response || !isSuccess || response.length <= dataLength) {
       throw new Error(`Tag command ${tagCommand[0]} failed with status ${status ?? 'none'}`);
     }
     return response.subarray(1, 1 + dataLength);

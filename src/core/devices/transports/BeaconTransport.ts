@@ -20,8 +20,9 @@ export class BeaconTransport implements Transport {
     signal: AbortSignal,
   ): Promise<Connection> {
     const { radio, bleScan, clock } = this.options;
-    if (device.beaconIdPrefix === null)
+    if (device.beaconIdPrefix === null) {
       throw new Error(`Device ${device.id} has no beaconIdPrefix`);
+    }
     await requireBluetooth(radio, listener.onClose, signal);
 
     const prefix = normalizeBeaconId(device.beaconIdPrefix);

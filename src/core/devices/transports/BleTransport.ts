@@ -1,8 +1,9 @@
 import type { Device } from '../../configuration/schemas/deviceSchema';
 import { throwIfAborted } from '../abortSignals';
-import type { BleCentral, BlePeripheral } from '../bluetooth/BleCentral';
+import type { BleCentral } from '../bluetooth/BleCentral';
 import { LEICA_DISTO_PROFILE } from '../bluetooth/bleProfiles';
 import type { BluetoothRadio } from '../bluetooth/BluetoothRadio';
+import { guardDistoUnit } from '../bluetooth/guardDistoUnit';
 import { requireBluetooth } from '../bluetooth/requireBluetooth';
 import { listDataCharacteristics, selectCharacteristics } from '../bluetooth/selectCharacteristics';
 import { watchCharacteristic } from '../bluetooth/watchCharacteristic';
@@ -10,26 +11,6 @@ import { ConnectionError } from './ConnectionError';
 import type { Connection, ConnectionListener, Transport } from './Transport';
 
 const BATTERY_LEVEL_UUID = '2a19';
-const DISTO_DISPLAY_UNIT_UUID = '3ab10102-f831-4395-b29d-570977d5bf94';
-const DISTO_MAX_METRIC_UNIT_CODE = 3;
-
-/**
- * Returns a listener that refuses distances while a DISTO displays feet or inches. Published
- * sources disagree on whether the meter then still sends meters.
- */
-async function guardDistoUnit(
-  peripheral: BlePeripheral,
-  listener: ConnectionListener,
-): Promise<(bytes: Uint8Array) => void> {
-  let isMetric = true;
-  await watchCharacteristic(peripheral, DISTO_DISPLAY_UNIT_UUID, ([unitCode = 0]) => {
-    isMetric = unitCode <= DISTO_MAX_METRIC_UNIT_CODE;
-  });
-  return (bytes) => {
-    if (isMetric) listener.onBytes(bytes);
-    else listener.onReadError('Set the meter’s display to meters. The app converts the value.');
-  };
-}
 
 export class BleTransport implements Transport {
   constructor(private readonly options: { radio: BluetoothRadio; central: BleCentral }) {}

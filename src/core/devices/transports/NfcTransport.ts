@@ -7,6 +7,8 @@ import { ConnectionError } from './ConnectionError';
 import { RECEIVE_ONLY_CONNECTION } from './receiveOnlyConnection';
 import type { Connection, ConnectionListener, Transport } from './Transport';
 
+const EMPTY_TAG_TEXT = 'Nothing to read on this tag. Try again or use another.';
+
 /** Reports each tag as hex: its NDEF message for the `ndefText` parser, and otherwise its UID. */
 export class NfcTransport implements Transport {
   constructor(private readonly nfc: BuiltinNfc) {}
@@ -26,8 +28,7 @@ export class NfcTransport implements Transport {
 
     const onTag = ({ uid, ndefMessage }: NfcTagContent): void => {
       const text = device.parser === 'ndefText' ? formatHex(ndefMessage) : uid;
-      if (text === '')
-        listener.onReadError('Nothing to read on this tag. Try again or use another.');
+      if (text === '') listener.onReadError(EMPTY_TAG_TEXT);
       else listener.onText(text);
     };
     await this.nfc.addListener({ onTag, onReadError: listener.onReadError }, signal);

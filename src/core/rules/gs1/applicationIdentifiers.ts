@@ -1,5 +1,5 @@
 /** The fourth digit of a measure or amount is its number of decimals; `n` stands for any. */
-const MEASURE_AI = /^3[1-69]\d[\dn]$/;
+const MEASURE_AI_PATTERN = /^3[1-69]\d[\dn]$/;
 
 /** The application identifiers that the editor offers by name. A rule can hold any other. */
 export const NAMED_AIS: readonly { ai: string; name: string }[] = [
@@ -26,7 +26,7 @@ export const NAMED_AIS: readonly { ai: string; name: string }[] = [
 ];
 
 export function isMeasureAi(ai: string): boolean {
-  return MEASURE_AI.test(ai);
+  return MEASURE_AI_PATTERN.test(ai);
 }
 
 /** Maps `310`, `3102` and `3103` to `310n`, since they differ only in precision. */

@@ -1,6 +1,6 @@
-const LINK_PARTS = /^https?:\/\/[^/?#]+\/([^?#]*)(?:\?([^#]*))?/i;
-const PRIMARY_KEY_AI = /^(00|01|25[35]|40[12]|41[457]|800[346]|801[0378])$/;
-const AI = /^\d{2,4}$/;
+const LINK_PATTERN = /^https?:\/\/[^/?#]+\/([^?#]*)(?:\?([^#]*))?/i;
+const PRIMARY_KEY_AI_PATTERN = /^(00|01|25[35]|40[12]|41[457]|800[346]|801[0378])$/;
+const AI_PATTERN = /^\d{2,4}$/;
 const GTIN_LENGTH = 14;
 
 /**
@@ -8,14 +8,14 @@ const GTIN_LENGTH = 14;
  * any other text. Throws a URIError for malformed percent-encoding.
  */
 export function splitDigitalLink(text: string): [ai: string, data: string][] | null {
-  const [, path = '', query = ''] = LINK_PARTS.exec(text) ?? [];
+  const [, path = '', query = ''] = LINK_PATTERN.exec(text) ?? [];
   const pathPairs = splitPath(path);
   if (!pathPairs) return null;
 
   const queryPairs = query
     .split('&')
     .map((parameter) => parameter.split('='))
-    .filter(([name = '']) => AI.test(name));
+    .filter(([name = '']) => AI_PATTERN.test(name));
   return [...pathPairs, ...queryPairs].map(([ai = '', ...encodedParts]) => {
     const data = decodeURIComponent(encodedParts.join('='));
     // Links made before version 1.4 of the standard hold a GTIN without its leading zeros.
@@ -30,9 +30,9 @@ function splitPath(path: string): string[][] | null {
   const pairs: string[][] = [];
   while (segments.length >= 2) {
     const [ai = '', data = ''] = segments.splice(-2);
-    if (!AI.test(ai)) return null;
+    if (!AI_PATTERN.test(ai)) return null;
     pairs.unshift([ai, data]);
-    if (PRIMARY_KEY_AI.test(ai)) return pairs;
+    if (PRIMARY_KEY_AI_PATTERN.test(ai)) return pairs;
   }
   return null;
 }

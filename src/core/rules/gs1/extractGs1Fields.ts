@@ -6,14 +6,15 @@ import { parseGs1, type Gs1Element } from './parseGs1';
 
 /** In order of preference: GTIN, SSCC, GTIN of the contained items. */
 const KEY_AIS = ['01', '00', '02'];
-const AMOUNT_WITH_CURRENCY_AI = /^39[13]/;
+const AMOUNT_WITH_CURRENCY_AI_PATTERN = /^39[13]/;
 const CURRENCY_CODE_LENGTH = 3;
 
 /** Maps the key to `rule.selector`, then each element to its target. Absent ones are left out. */
 export function extractGs1Fields(rule: Rule, value: string): Extraction {
   const result = parseGs1(value);
-  if (result.kind === 'notGs1')
+  if (result.kind === 'notGs1') {
     return { kind: 'mismatch', errorText: 'Not a GS1 barcode. Scan another code on the label.' };
+  }
   if (result.kind === 'invalid') return result;
 
   const { elements } = result;
@@ -24,11 +25,12 @@ export function extractGs1Fields(rule: Rule, value: string): Extraction {
     const element = findElement(elements, ai);
     if (!element) continue;
     const content = formatElement(element);
-    if (!content)
+    if (!content) {
       return {
         kind: 'invalid',
         errorText: `${getAiName(ai)} in GS1 barcode isn’t valid. Check the label.`,
       };
+    }
     fields.push({ selector, ...content });
   }
   if (fields.length > 0) return { kind: 'extracted', fields };
@@ -47,7 +49,7 @@ function findElement(elements: Gs1Element[], ai: string): Gs1Element | undefined
 function formatElement({ ai, raw, isoDate }: Gs1Element): Omit<FieldValue, 'selector'> | null {
   if (isoDate) return isExistingDate(raw, isoDate) ? { text: raw, dateText: isoDate } : null;
   if (!isMeasureAi(ai)) return { text: raw };
-  const digits = AMOUNT_WITH_CURRENCY_AI.test(ai) ? raw.slice(CURRENCY_CODE_LENGTH) : raw;
+  const digits = AMOUNT_WITH_CURRENCY_AI_PATTERN.test(ai) ? raw.slice(CURRENCY_CODE_LENGTH) : raw;
   return /^\d+$/.test(digits) ? { text: insertDecimalPoint(digits, Number(ai[3])) } : null;
 }
 

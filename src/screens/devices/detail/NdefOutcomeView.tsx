@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Nfc from 'lucide-react-native/icons/nfc';
 import type { ReactNode } from 'react';
-import type { NdefErrorCode } from '../../../core/devices/ndef/NdefTagAccess';
+import type { NdefErrorCode } from '../../../core/devices/ndef/NdefError';
 import { Banner } from '../../../ui/Banner';
 import { useAnnouncement } from '../../common/useAnnouncement';
 import { LabeledValue } from './LabeledValue';

@@ -1,11 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import {
-  NdefError,
-  toNdefError,
-  type NdefRecord,
-  type NdefTagAccess,
-} from '../../../core/devices/ndef/NdefTagAccess';
+import { NdefError, toNdefError } from '../../../core/devices/ndef/NdefError';
+import type { NdefRecord, NdefTagAccess } from '../../../core/devices/ndef/NdefTagAccess';
 import { useRuntime } from '../../common/AppContext';
 
 export type NdefOutcome =

@@ -8,7 +8,7 @@ function createInventory() {
   return { clock, inventory, sendStopCommand };
 }
 
-test('remembers a tag through any pause while it is running', () => {
+test('keeps a tag through any pause while it is running', () => {
   const { clock, inventory } = createInventory();
   inventory.start();
   inventory.recordTag('A');
@@ -16,7 +16,7 @@ test('remembers a tag through any pause while it is running', () => {
   expect(inventory.recordTag('A')).toBe(false);
 });
 
-test('forgets the tags of a trigger inventory after a pause', () => {
+test('clears the tags of a trigger inventory after a pause', () => {
   const { clock, inventory } = createInventory();
   inventory.recordTag('A');
   clock.advanceByMs(TRIGGER_INVENTORY_TIMEOUT_MS + 1);
@@ -32,7 +32,7 @@ test('starts each inventory with no tags', () => {
   expect(inventory.recordTag('A')).toBe(true);
 });
 
-test('at its limit, forgets a tag that left and keeps one that is still reported', () => {
+test('at its limit, evicts a tag that left and keeps one that is still reported', () => {
   const { inventory } = createInventory();
   inventory.recordTag('left');
   let presentPostCount = 0;

@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from '../../../common/Clock';
 import type { InventoryControl } from '../Protocol';
 
-/** An inventory remembers at least this many of the most recently seen tags, and at most twice as many. */
+/** An inventory keeps at least this many of the most recently seen tags, and at most twice as many. */
 export const TAG_GENERATION_SIZE = 25_000;
 /** An inventory that the reader's own trigger started has ended after this long without a tag. */
 export const TRIGGER_INVENTORY_TIMEOUT_MS = 10_000;
@@ -13,7 +13,7 @@ interface InventoryOptions {
   sendStopCommand(): void;
 }
 
-/** Keeps a UHF reader polling, and tells the first report of each tag from its repeats. */
+/** Keeps a UHF reader polling, and distinguishes the first report of each tag from its repeats. */
 export class Inventory implements InventoryControl {
   private isRunning = false;
   private recentTags = new Set<string>();
@@ -30,7 +30,7 @@ export class Inventory implements InventoryControl {
     this.pollReader();
   }
 
-  /** Tags are remembered until `handleReaderStopped`, because reports are still in transit. */
+  /** Tags are kept until `handleReaderStopped`, because reports are still in transit. */
   stop(): void {
     this.isRunning = false;
     this.cancelPollTimer?.();

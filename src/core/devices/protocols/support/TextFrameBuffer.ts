@@ -1,9 +1,6 @@
-import { formatSpacedHex } from '../../bytes';
+import { decodeLatin1, formatSpacedHex } from '../../bytes';
+import { ERROR_PREVIEW_LENGTH, MAX_FRAME_BYTES, OVERSIZED_FRAME_TEXT } from '../../frameLimits';
 import type { ProtocolContext } from '../Protocol';
-
-export const MAX_FRAME_BYTES = 4096;
-export const OVERSIZED_FRAME_ERROR = 'Reading is longer than 4 KB. Check the reader’s line ending.';
-export const ERROR_PREVIEW_LENGTH = 64;
 
 /** WiFly's greeting, which has no terminator, and the banner line of ser2net. */
 const ADAPTER_BANNER_PATTERN = /^(?:\*HELLO\*|ser2net port .*[\r\n]*)/;
@@ -31,18 +28,18 @@ export class TextFrameBuffer {
       this.bytes[this.byteCount++] = byte;
     } else if (!this.isOversized) {
       this.isOversized = true;
-      this.context.emitError(OVERSIZED_FRAME_ERROR, this.decodePreview());
+      this.context.emitError(OVERSIZED_FRAME_TEXT, this.decodePreview());
     }
   }
 
   endFrame(): void {
     const { byteCount, isOversized } = this;
-    this.clear();
+    this.clearBuffer();
     if (byteCount === 0 || isOversized) return;
 
     const frame = this.bytes.subarray(0, byteCount);
     if (this.context.expectsNdef && frame.some((byte) => byte > 0x7f)) {
-      this.context.emitFrame(String.fromCharCode(...frame), formatSpacedHex(frame));
+      this.context.emitFrame(decodeLatin1(frame), formatSpacedHex(frame));
       return;
     }
     let endIndex = byteCount;
@@ -63,7 +60,7 @@ export class TextFrameBuffer {
     if (this.byteCount > 0 && !this.isOversized) {
       this.context.emitError('Incomplete reading. Scan again.', this.decodePreview());
     }
-    this.clear();
+    this.clearBuffer();
   }
 
   private emitFirstFrame(text: string): void {
@@ -82,7 +79,7 @@ export class TextFrameBuffer {
     return utf8Decoder.decode(this.bytes.subarray(0, byteCount));
   }
 
-  private clear(): void {
+  private clearBuffer(): void {
     this.byteCount = 0;
     this.isOversized = false;
   }

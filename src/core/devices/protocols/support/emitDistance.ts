@@ -7,7 +7,7 @@ const MAX_DISTANCE_METERS = 10_000;
 /** Further digits of a float32 are conversion error, and would decide how a half is rounded. */
 const FLOAT32_DIGIT_COUNT = 7;
 
-export const MEASUREMENT_FAILED_ERROR = 'Measurement failed. Aim at the target and measure again.';
+export const MEASUREMENT_FAILED_TEXT = 'Measurement failed. Aim at the target and measure again.';
 
 /** Emits a laser meter's result as decimal text in meters, or an error if it is implausible. */
 export function emitDistance(context: ProtocolContext, meters: number, frame: Uint8Array): void {
@@ -15,6 +15,6 @@ export function emitDistance(context: ProtocolContext, meters: number, frame: Ui
   if (meters >= MIN_DISTANCE_METERS && meters <= MAX_DISTANCE_METERS) {
     context.emitFrame(String(Number(meters.toPrecision(FLOAT32_DIGIT_COUNT))), rawValue);
   } else {
-    context.emitError(MEASUREMENT_FAILED_ERROR, rawValue);
+    context.emitError(MEASUREMENT_FAILED_TEXT, rawValue);
   }
 }

@@ -1,8 +1,7 @@
-import { SUBDOMAIN_WILDCARD } from '../browser/normalizeHost';
-import type { NavigationRequest } from '../browser/PageView';
-import { parseUrl, parseWebUrl } from '../browser/webUrl';
+import { SUBDOMAIN_WILDCARD } from './normalizeHost';
+import type { NavigationRequest } from './PageView';
+import { hasWebScheme, parseUrl, parseWebUrl } from './webUrl';
 
-const WEB_SCHEMES = ['http:', 'https:'];
 const GENERATED_DOCUMENT_SCHEMES = ['about:', 'blob:', 'data:'];
 const EXTERNAL_SCHEMES = ['tel:', 'mailto:', 'sms:'];
 
@@ -22,7 +21,7 @@ export function decideNavigation(
   const parsedUrl = parseUrl(url);
   if (!parsedUrl) return 'block';
   const { protocol, hostname } = parsedUrl;
-  const isWebUrl = WEB_SCHEMES.includes(protocol);
+  const isWebUrl = hasWebScheme(parsedUrl);
 
   if (policy.isKioskLocked && isTopFrame) {
     return isWebUrl && isHostAllowed(hostname, policy) ? 'load' : 'block';
