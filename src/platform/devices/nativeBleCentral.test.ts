@@ -1,11 +1,14 @@
+import { setImmediate as waitForNextTask } from 'node:timers/promises';
+import { Platform } from 'react-native';
 import BleManager from 'react-native-ble-manager';
 import { nativeBleCentral } from './nativeBleCentral';
 
 // The payloads follow react-native-ble-manager's Android source.
-jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('react-native-ble-manager', () => ({ __esModule: true, default: {}, BleScanMode: {} }));
 
 const ADDRESS = 'AA:BB:CC:DD:EE:FF';
+const OTHER_ADDRESS = '11:22:33:44:55:66';
 const EVENT_NAMES = [
   'onDiscoverPeripheral',
   'onStopScan',
@@ -25,6 +28,7 @@ let controller;
 
 beforeEach(() => {
   controller = new AbortController();
+  Platform.OS = 'android';
   listeners.clear();
   for (const name of METHOD_NAMES) BleManager[name] = jest.fn(async () => undefined);
   for (const name of EVENT_NAMES) {
@@ -67,7 +71,7 @@ test("ignores another reader's notification", async () => {
   const listener = jest.fn();
   await subscribeToReader(listener);
 
-  emitNotification('11:22:33:44:55:66');
+  emitNotification(OTHER_ADDRESS);
 
   expect(listener).not.toHaveBeenCalled();
 });
@@ -79,6 +83,53 @@ test('disconnects and removes its listeners on abort', async () => {
 
   expect(BleManager.disconnect).toHaveBeenCalledWith(ADDRESS);
   expect(listeners.size).toBe(0);
+});
+
+describe('on iOS, the service discovery of a second reader', () => {
+  let otherController;
+  beforeEach(() => (otherController = new AbortController()));
+  afterEach(() => {
+    controller.abort();
+    otherController.abort();
+  });
+
+  /** Connects two readers. Each discovery stays pending until its resolver is called. */
+  async function connectTwoReaders() {
+    Platform.OS = 'ios';
+    const resolversByAddress = new Map();
+    BleManager.retrieveServices = (address) =>
+      new Promise((resolve) => resolversByAddress.set(address, () => resolve({})));
+    void Promise.allSettled([
+      nativeBleCentral.connect(ADDRESS, jest.fn(), controller.signal),
+      nativeBleCentral.connect(OTHER_ADDRESS, jest.fn(), otherController.signal),
+    ]);
+    await waitForNextTask();
+    return resolversByAddress;
+  }
+
+  test('waits for the first one', async () => {
+    const resolversByAddress = await connectTwoReaders();
+
+    expect([...resolversByAddress.keys()]).toEqual([ADDRESS]);
+  });
+
+  test('starts when the first one has finished', async () => {
+    const resolversByAddress = await connectTwoReaders();
+
+    resolversByAddress.get(ADDRESS)();
+    await waitForNextTask();
+
+    expect(resolversByAddress.has(OTHER_ADDRESS)).toBe(true);
+  });
+
+  test('starts when the first attempt is aborted', async () => {
+    const resolversByAddress = await connectTwoReaders();
+
+    controller.abort();
+    await waitForNextTask();
+
+    expect(resolversByAddress.has(OTHER_ADDRESS)).toBe(true);
+  });
 });
 
 test('maps the data fields of an advertisement', () => {

@@ -4,6 +4,7 @@ import BleManager, {
   type Characteristic,
   type CustomAdvertisingData,
   type Peripheral,
+  type PeripheralInfo,
 } from 'react-native-ble-manager';
 import { OperationQueue } from '../../core/common/OperationQueue';
 import { runOnAbort, throwIfAborted } from '../../core/devices/abortSignals';
@@ -17,6 +18,12 @@ import { normalizeUuid } from '../../core/devices/bluetooth/normalizeUuid';
 
 /** Android stays at 20-byte packets unless asked, and some readers cut a value off at one packet. */
 const REQUESTED_MTU_BYTES = 517;
+
+/**
+ * The library's iOS code tracks a discovery by service UUID alone, so of two concurrent ones that
+ * share a service, such as Battery, one may never finish.
+ */
+const iosDiscoveryQueue = new OperationQueue();
 
 function unsubscribeOnAbort(signal: AbortSignal, subscription: EventSubscription): void {
   runOnAbort(signal, () => subscription.remove());
@@ -52,6 +59,18 @@ function mapCharacteristic(source: Characteristic): BleCharacteristic {
     canSubscribe: Boolean(Notify ?? Indicate),
     writeMode: Write ? 'withResponse' : unconfirmedWriteMode,
   };
+}
+
+function discoverServices(peripheralId: string, signal: AbortSignal): Promise<PeripheralInfo> {
+  if (Platform.OS !== 'ios') return BleManager.retrieveServices(peripheralId);
+  return iosDiscoveryQueue.enqueueOperation(
+    () =>
+      new Promise((resolve, reject) => {
+        throwIfAborted(signal);
+        runOnAbort(signal, () => reject(new Error(`Discovery of ${peripheralId} was aborted`)));
+        BleManager.retrieveServices(peripheralId).then(resolve, reject);
+      }),
+  );
 }
 
 function createPeripheral(
@@ -122,7 +141,7 @@ export const nativeBleCentral: BleCentral = {
         if (peripheral === peripheralId) onDisconnect();
       }),
     );
-    const { characteristics = [] } = await BleManager.retrieveServices(peripheralId);
+    const { characteristics = [] } = await discoverServices(peripheralId, signal);
     if (Platform.OS === 'android') {
       await BleManager.requestMTU(peripheralId, REQUESTED_MTU_BYTES).catch(() => undefined);
     }
