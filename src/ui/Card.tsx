@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from './theme';
 import { RADIUS, SPACING } from './tokens';
 
@@ -7,12 +7,11 @@ interface CardProps {
   children: ReactNode;
   /** Adds padding and a gap between the children. Rows bring their own padding. */
   isPadded?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, isPadded = false, style }: CardProps): ReactElement {
+export function Card({ children, isPadded = false }: CardProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.card, isPadded && styles.padded, style]}>{children}</View>;
+  return <View style={[styles.card, isPadded && styles.padded]}>{children}</View>;
 }
 
 export function Divider(): ReactElement {
