@@ -3,7 +3,7 @@ import { findKeyByCharacter } from '../../src/page-script/input/usKeyboardLayout
 
 export const MODIFIERS = { alt: 1, control: 2, shift: 8 };
 
-export interface KeyStroke {
+interface KeyStroke {
   key: string;
   code?: string;
   windowsVirtualKeyCode?: number;

@@ -1,4 +1,5 @@
 import type { Clock } from '../common/Clock';
+import { ListenerSet } from '../common/ListenerSet';
 import type { Unsubscribe } from '../common/Unsubscribe';
 import { getOrigin } from './getOrigin';
 import type { PageCommand, PageMessage, PageMessageOf } from './messages';
@@ -31,8 +32,8 @@ export class PageBridge {
   private readonly clock: Clock;
   private readonly lifecycle: PageLifecycle;
   private readonly tokenOffers: TokenOffers;
-  private readonly messageListeners = new Set<(message: PageMessage) => void>();
-  private readonly stateListeners = new Set<() => void>();
+  private readonly messageListeners = new ListenerSet<PageMessage>();
+  private readonly stateListeners = new ListenerSet();
   private readonly pendingRequests = new Set<PendingRequest>();
   private injectScript: ((script: string) => void) | null = null;
   private urlFilter: (url: string) => boolean = () => true;
@@ -45,7 +46,7 @@ export class PageBridge {
     this.clock = clock;
     this.lifecycle = new PageLifecycle({
       clock,
-      onChange: () => this.notifyStateListeners(),
+      onChange: () => this.stateListeners.emitEvent(),
       onNavigationAbandoned: () => this.sendCommand({ type: 'resume' }),
     });
     this.tokenOffers = new TokenOffers({
@@ -110,7 +111,7 @@ export class PageBridge {
 
   setSuspended(isSuspended: boolean): void {
     this.isSuspended = isSuspended;
-    this.notifyStateListeners();
+    this.stateListeners.emitEvent();
   }
 
   setUrlFilter(urlFilter: (url: string) => boolean): void {
@@ -141,17 +142,14 @@ export class PageBridge {
     type: Type,
     listener: (message: PageMessageOf<Type>) => void,
   ): Unsubscribe {
-    const handleMessage = (message: PageMessage): void => {
+    return this.messageListeners.addListener((message) => {
       if (message.type === type) listener(message as PageMessageOf<Type>);
-    };
-    this.messageListeners.add(handleMessage);
-    return () => void this.messageListeners.delete(handleMessage);
+    });
   }
 
   /** Calls `listener` when `document`, `isNavigating` or `isSuspended` may have changed. */
   subscribeToState(listener: () => void): Unsubscribe {
-    this.stateListeners.add(listener);
-    return () => void this.stateListeners.delete(listener);
+    return this.stateListeners.addListener(listener);
   }
 
   /** Sends `command`. Resolves to `null` without a document, on timeout, or if the page is lost. */
@@ -198,7 +196,7 @@ export class PageBridge {
     if (EMPTY_PAGE_PATTERN.test(url)) return this.lifecycle.setDocument(null);
     this.verifiedSenderUrl = senderUrl;
     this.lifecycle.setDocument({ token, url, origin });
-    this.notifyMessageListeners(message);
+    this.messageListeners.emitEvent(message);
   }
 
   private handleDocumentMessage(data: string, senderUrl: string): void {
@@ -208,14 +206,6 @@ export class PageBridge {
     // A connected document answers each further offer with `ready`.
     if (!message || message.type === 'ready') return;
     if (message.type === 'navigating') this.lifecycle.startNavigation(message);
-    this.notifyMessageListeners(message);
-  }
-
-  private notifyMessageListeners(message: PageMessage): void {
-    [...this.messageListeners].forEach((listener) => listener(message));
-  }
-
-  private notifyStateListeners(): void {
-    [...this.stateListeners].forEach((listener) => listener());
+    this.messageListeners.emitEvent(message);
   }
 }

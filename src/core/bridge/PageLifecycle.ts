@@ -4,7 +4,7 @@ import type { CancelTimer, Clock } from '../common/Clock';
  * A download, a 204 response and a dismissed "leave page" prompt all begin a navigation that
  * brings no new document. It counts as abandoned once the web view has been idle for this long.
  */
-export const ABANDONED_NAVIGATION_DELAY_MS = 1000;
+const ABANDONED_NAVIGATION_DELAY_MS = 1000;
 
 export interface PageDocument {
   token: string;

@@ -97,14 +97,15 @@ export class PageInspector {
     const { fields } = extraction;
     if (this.bridge.getPageUrl() === null) return { status: 'noPage', fields };
     const { status, errorText, fieldLabel } = await this.scanning.testFields(rule, fields);
-    if (status === 'posted') return { status: 'filled', fields, fieldLabel };
+    if (errorText === undefined)
+      return { status: 'filled', fields, fieldLabel: fieldLabel || null };
     const selectors = fields.map(({ selector }) => selector);
     const statuses = status === 'noTarget' ? await this.checkSelectors(selectors) : null;
     const missingSelectors = selectors.filter((_, index) => statuses?.[index] === 'missing');
     return {
       status: 'failed',
       fields,
-      errorText: errorText ?? 'No target field',
+      errorText,
       missingSelectors,
     };
   }

@@ -17,8 +17,8 @@ import type { OpenChain, PlannedDelivery } from './planDelivery';
 import type { ScanOutcome } from './Scan';
 import { TargetTimeouts } from './TargetTimeouts';
 
-export const REPLY_TIMEOUT_MS = 3000;
-export const PAGE_TIMEOUT_MS = 10_000;
+const REPLY_TIMEOUT_MS = 3000;
+const PAGE_TIMEOUT_MS = 10_000;
 
 type DeliveryReply = PageMessageOf<'deliveryResult'>;
 

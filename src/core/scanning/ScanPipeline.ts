@@ -11,25 +11,11 @@ import { createScanResult } from './createScanResult';
 import { DeliveryQueue } from './DeliveryQueue';
 import { DuplicateFilter } from './DuplicateFilter';
 import { QUEUE_FULL } from './failureOutcomes';
+import { HeldRepeats } from './HeldRepeats';
 import { planDelivery, planTestDelivery } from './planDelivery';
 import type { Scan, ScanOutcome } from './Scan';
 import { ScanDeliverer } from './ScanDeliverer';
 import type { ScanResult } from './ScanResult';
-
-/** Bounds the memory for the repeats of one queued scan; further repeats are only counted. */
-const MAX_HELD_REPEAT_COUNT = 20;
-
-/** Repeats of a queued scan. Whether they are duplicates, and masked, depends on its outcome. */
-interface HeldRepeats {
-  scans: Scan[];
-  overflowCount: number;
-}
-
-export interface FieldTestResult {
-  status: 'posted' | 'noTarget' | 'error';
-  errorText: string | null;
-  fieldLabel: string | null;
-}
 
 interface ScanPipelineOptions {
   bridge: PageBridge;
@@ -45,7 +31,7 @@ export class ScanPipeline {
   private readonly duplicateFilter: DuplicateFilter;
   private readonly deliverer: ScanDeliverer;
   private readonly queue = new DeliveryQueue<Scan>((scan) => this.deliverScan(scan));
-  private readonly repeatsByKey = new Map<string, HeldRepeats>();
+  private readonly heldRepeats = new HeldRepeats();
   private lastSequenceNumber = 0;
 
   constructor(private readonly options: ScanPipelineOptions) {
@@ -55,12 +41,9 @@ export class ScanPipeline {
   }
 
   handleReading(device: Device, reading: Reading): void {
-    if (reading.kind === 'value') this.admitScan(this.createScan(device, reading));
-    else
-      this.reportOutcome(this.createScan(device, reading), {
-        status: 'error',
-        errorText: reading.errorText,
-      });
+    if (reading.kind === 'value') return this.admitScan(this.createScan(device, reading));
+    const { errorText } = reading;
+    this.reportOutcome(this.createScan(device, reading), { status: 'error', errorText });
   }
 
   clearDuplicateMemory(): void {
@@ -68,19 +51,14 @@ export class ScanPipeline {
   }
 
   /** Fills and highlights `fields` for the rule editor. It runs no action and reports no result. */
-  async testFields(rule: Rule, fields: FieldValue[]): Promise<FieldTestResult> {
-    const { status, errorText, fieldLabel } = await this.deliverer.deliver({
+  testFields(rule: Rule, fields: FieldValue[]): Promise<ScanOutcome> {
+    return this.deliverer.deliver({
       deviceId: null,
       deviceName: 'Test',
       origin: this.options.bridge.document?.origin ?? null,
       monotonicTimeMs: this.options.clock.getMonotonicTimeMs(),
       createPlan: () => planTestDelivery(rule, fields),
     });
-    return {
-      status: status === 'duplicate' ? 'error' : status,
-      errorText: errorText ?? null,
-      fieldLabel: fieldLabel || null,
-    };
   }
 
   private createScan<ScanReading extends Reading>(
@@ -108,16 +86,10 @@ export class ScanPipeline {
       });
     }
 
-    const repeats = this.repeatsByKey.get(scan.duplicateKey);
-    if (repeats) {
-      if (repeats.scans.length < MAX_HELD_REPEAT_COUNT) repeats.scans.push(scan);
-      else repeats.overflowCount += 1;
-      return;
-    }
-
+    if (this.heldRepeats.holdIfRepeat(scan)) return;
     if (this.queue.isFull) return this.reportOutcome(scan, QUEUE_FULL);
-    if (this.duplicateFilter.isEnabled)
-      this.repeatsByKey.set(scan.duplicateKey, { scans: [], overflowCount: 0 });
+
+    if (this.duplicateFilter.isEnabled) this.heldRepeats.trackOriginal(scan);
     this.queue.addEntry(scan);
     this.options.scheduler.scheduleUpdate(this.publishWaitingCount);
   }
@@ -136,14 +108,12 @@ export class ScanPipeline {
       this.duplicateFilter.recordPostedValue(scan.duplicateKey, outcome.isPasswordField === true);
     }
     this.reportOutcome(scan, outcome);
-    this.releaseRepeats(scan, outcome);
+    this.resolveRepeats(scan, outcome);
     scheduler.scheduleUpdate(this.publishWaitingCount);
   }
 
-  private releaseRepeats(original: Scan, { isChained, isPasswordField }: ScanOutcome): void {
-    const repeats = this.repeatsByKey.get(original.duplicateKey);
-    if (!repeats) return;
-    this.repeatsByKey.delete(original.duplicateKey);
+  private resolveRepeats(original: Scan, { isChained, isPasswordField }: ScanOutcome): void {
+    const repeats = this.heldRepeats.releaseRepeats(original);
     const duplicate: ScanOutcome = { status: 'duplicate', isPasswordField };
     for (const scan of repeats.scans) {
       // A value for `nextSelector`, such as a quantity, may rightly come again with the next item.

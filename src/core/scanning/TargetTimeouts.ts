@@ -1,7 +1,7 @@
 import type { Clock } from '../common/Clock';
 import type { PlannedDelivery } from './planDelivery';
 
-export const TARGET_TIMEOUT_MS = 1000;
+const TARGET_TIMEOUT_MS = 1000;
 
 /** The outcomes that the page reports only after it has awaited the target in vain. */
 const TIMED_OUT_OUTCOMES = ['noField', 'blockedFrame', 'disabled', 'readOnly'];
