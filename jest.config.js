@@ -43,7 +43,7 @@ function createScreenProject(platform) {
       doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'],
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeLibraries.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/screens/mockNativeLibraries.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
   };

@@ -1,7 +1,7 @@
 // Renders the app icons and splash images in assets/icons from the SVG files beside them.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { launchChromium } from '../test/support/launchChromium';
+import { launchChromium } from '../test/support/browser/launchChromium';
 
 const ICON_DIRECTORY = path.join(__dirname, '../assets/icons');
 const IMAGE_SIZE_PX = 1024;

@@ -13,7 +13,7 @@ import { PreviewPageView } from './PreviewPageView';
 export function createPreviewServices(
   dialogs: Dialogs,
 ): Omit<Services, 'deviceServices' | 'secureStore'> {
-  const describeRequest = (title: string, message: string): Promise<void> =>
+  const showPreviewMessage = (title: string, message: string): Promise<void> =>
     dialogs.showMessage({ title: `Preview: ${title}`, message });
   return {
     clock: systemClock,
@@ -25,12 +25,13 @@ export function createPreviewServices(
     screenWakeLock: new FakeScreenWakeLock(),
     printer: { printHtml },
     systemLinks: {
-      openAppSettings: () => describeRequest('system settings', 'A phone opens its settings here.'),
-      openExternalUrl: (url) => describeRequest('another app', url),
+      openAppSettings: () =>
+        showPreviewMessage('system settings', 'A phone opens its settings here.'),
+      openExternalUrl: (url) => showPreviewMessage('another app', url),
     },
     PageView: PreviewPageView,
     dialogs,
-    sharing: { shareUrl: (url) => describeRequest('share sheet', url), shareFile: downloadFile },
+    sharing: { shareUrl: (url) => showPreviewMessage('share sheet', url), shareFile: downloadFile },
     filePicker: { pickFile },
     appVersion: Constants.expoConfig?.version ?? '',
   };

@@ -3,7 +3,7 @@ import type { TabParamList } from '../../src/screens/common/routes';
 import { WIDE_LAYOUT_MIN_WIDTH } from '../../src/ui/tokens';
 import type { DevSession } from '../DevSession';
 
-type Name = string | RegExp;
+type TextMatcher = string | RegExp;
 
 /** Operates the preview as a user does, and reaches its runtime and fakes. */
 export class PreviewDriver {
@@ -23,16 +23,16 @@ export class PreviewDriver {
   }
 
   /** A string matches the whole label. Of several matches, the last is in the topmost layer. */
-  press(name: Name, role: 'button' | 'radio' | 'switch' | 'tab' = 'button'): Promise<void> {
+  press(name: TextMatcher, role: 'button' | 'radio' | 'switch' | 'tab' = 'button'): Promise<void> {
     return this.page.getByRole(role, { name, exact: true }).last().click();
   }
 
-  fill(name: Name, text: string): Promise<void> {
+  fill(name: TextMatcher, text: string): Promise<void> {
     return this.page.getByRole('textbox', { name, exact: true }).last().fill(text);
   }
 
   /** Waits for `text` and scrolls it into view. */
-  async waitForText(text: Name): Promise<Locator> {
+  async waitForText(text: TextMatcher): Promise<Locator> {
     const locator = this.page.getByText(text).filter({ visible: true }).last();
     await locator.scrollIntoViewIfNeeded();
     return locator;

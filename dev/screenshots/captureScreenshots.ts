@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { z } from 'zod';
-import { launchChromium } from '../../test/support/launchChromium';
+import { launchChromium } from '../../test/support/browser/launchChromium';
 import { isPreviewServerRunning, startPreviewServer } from '../startPreviewServer';
 import { freezeTimers, openPreview, SCREEN_SIZES, type SizeName } from './openPreview';
 import { PreviewDriver } from './PreviewDriver';

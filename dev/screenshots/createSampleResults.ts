@@ -1,5 +1,5 @@
 import type { ScanResult } from '../../src/core/scanning/ScanResult';
-import { createTestScanResult } from '../../test/support/createTestScanResult';
+import { createTestScanResult } from '../../test/support/core/createTestScanResult';
 
 const SECONDS_PER_DAY = 86_400;
 const SKU_RULE = { ruleName: 'SKU, then quantity', fieldLabel: 'SKU' };

@@ -59,8 +59,8 @@ export async function openPreview(
     if (message.type() === 'error')
       console.error(`  console.error: ${message.text().split('\n')[0]}`);
   });
-  const devTools = await context.newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.goto(DEMO_ORIGIN, { timeout: LOAD_TIMEOUT_MS });
   await page.locator('#root :is([role], iframe)').first().waitFor({ state: 'attached' });
   return page;

@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createTestBrowserSession } from '../../test/support/createTestBrowserSession';
+import { createTestBrowserSession } from '../../test/support/core/createTestBrowserSession';
 import { NativePageView } from './NativePageView';
 
 // The library's own JavaScript runs; only its native module is replaced.

@@ -1,4 +1,5 @@
-import { useBrowser } from '../support/browser';
+import { useBrowser } from '../support/browser/useBrowser';
+import { encodeText } from '../support/encodeText';
 
 const { openScanPage } = useBrowser();
 
@@ -70,7 +71,7 @@ test('keeps waiting while another device posts by its own rule', async () => {
     rules: [{ selector: '#weight', sourceDeviceId: 'scale' }, chainRule],
   });
 
-  harness.sendDeviceBytes(new TextEncoder().encode('1.5\n'), 1);
+  harness.sendDeviceBytes(encodeText('1.5\n'), 1);
   sendLines('12');
 
   await expectResult('[sku.value, qty.value, weight.value]', ['SKU-1', '12', '1.5']);

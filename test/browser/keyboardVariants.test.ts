@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { useBrowser } from '../support/browser';
-import { MODIFIERS } from '../support/sendKeys';
+import { MODIFIERS } from '../support/browser/sendKeys';
+import { useBrowser } from '../support/browser/useBrowser';
 
 const { openScanPage } = useBrowser();
 
@@ -205,7 +205,7 @@ test('holds another delivery while a scan is arriving', async () => {
   await expectValue('#qty', `SERIAL\n${EAN}`);
 });
 
-test('asks for a rescan of a scan that a page load cuts short', async () => {
+test('asks for a rescan of a scan that a page load interrupts', async () => {
   const html = `<input id="sku"><input id="qty" oninput="if (this.value.length === 6) location.reload()">`;
   const { sendKeys, expectLog, expectValue } = await openFocusedPage({ html });
 

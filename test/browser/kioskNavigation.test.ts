@@ -1,5 +1,5 @@
-import { expectStableValue } from '../support/expectStableValue';
-import { useKioskBrowser } from '../support/useKioskBrowser';
+import { expectStableValue } from '../support/browser/expectStableValue';
+import { useKioskBrowser } from '../support/browser/useKioskBrowser';
 
 const openKiosk = useKioskBrowser();
 
@@ -132,12 +132,12 @@ test('lets a form post anywhere after kiosk mode is exited', async () => {
 test.each([
   ['a touch', ({ page }) => page.click('#sku')],
   ['a key', ({ page }) => page.keyboard.press('ArrowDown')],
-])('reports %s as activity', async (_, act) => {
+])('reports %s as activity', async (_, sendInput) => {
   const kiosk = await openKiosk(() => '');
   const listener = jest.fn();
   kiosk.runtime.bridge.subscribe('activity', listener);
 
-  await act(kiosk);
+  await sendInput(kiosk);
 
   await expectStableValue(() => listener.mock.calls.length, 1);
 });

@@ -1,4 +1,4 @@
-import { useBrowser } from '../support/browser';
+import { useBrowser } from '../support/browser/useBrowser';
 
 const { openScanPage } = useBrowser();
 

@@ -1,5 +1,5 @@
-import { useBrowser } from '../support/browser';
-import { FORM_HTML } from '../support/startTestSite';
+import { FORM_HTML } from '../support/browser/startTestSite';
+import { useBrowser } from '../support/browser/useBrowser';
 import { waitUntil } from '../support/waitUntil';
 
 const { openScanPage, startSite } = useBrowser();
@@ -38,7 +38,7 @@ test('gives no queued scan to another origin', async () => {
   await expectValue('#sku', '');
 });
 
-test('goes on delivering after a submission that brings no document', async () => {
+test('keeps delivering after a submission that loads no document', async () => {
   const html = FORM_HTML.replace('<form', '<form action="/no-content"');
   const routes = { '/no-content': (response) => void response.writeHead(204).end() };
   const { sendLines, expectSubmissions } = await openScanPage({ html, routes, rules: submitRules });
@@ -146,4 +146,18 @@ test('logs the page without its query and fragment', async () => {
   sendLines('SKU-1');
 
   await expectLog('pageUrl', [`${site.origin}/receiving`]);
+});
+
+test('reloads a page that answered a POST without posting the form again', async () => {
+  const { page, runtime, expectSubmissions, expectResult, waitUntilConnected } =
+    await openScanPage();
+  await page.fill('#sku', 'BIN-42');
+  await Promise.all([page.waitForEvent('load'), page.click('button')]);
+  await waitUntilConnected();
+  await page.evaluate('window.isOldDocument = true');
+
+  runtime.browser.reload();
+
+  await expectResult("'isOldDocument' in window", false);
+  await expectSubmissions([{ sku: 'BIN-42', qty: '' }]);
 });

@@ -1,5 +1,5 @@
-import { createRule } from '../support/createRule';
-import { useBrowser } from '../support/browser';
+import { useBrowser } from '../support/browser/useBrowser';
+import { createRule } from '../support/configuration/createRule';
 import { waitUntil } from '../support/waitUntil';
 
 const { openScanPage, startSite } = useBrowser();

@@ -1,5 +1,5 @@
-import { expectStableValue } from '../support/expectStableValue';
-import { usePrintBrowser } from '../support/usePrintBrowser';
+import { expectStableValue } from '../support/browser/expectStableValue';
+import { usePrintBrowser } from '../support/browser/usePrintBrowser';
 
 const openPrintablePage = usePrintBrowser();
 

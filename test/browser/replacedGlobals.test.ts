@@ -1,5 +1,5 @@
-import { FORM_HTML } from '../support/startTestSite';
-import { useBrowser } from '../support/browser';
+import { FORM_HTML } from '../support/browser/startTestSite';
+import { useBrowser } from '../support/browser/useBrowser';
 
 const { openScanPage } = useBrowser();
 

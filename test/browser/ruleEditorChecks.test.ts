@@ -1,5 +1,5 @@
-import { useBrowser } from '../support/browser';
-import { createRule } from '../support/createRule';
+import { useBrowser } from '../support/browser/useBrowser';
+import { createRule } from '../support/configuration/createRule';
 
 const { openScanPage } = useBrowser();
 

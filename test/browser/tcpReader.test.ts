@@ -1,6 +1,6 @@
 import { createFakeDeviceServices } from '../../dev/fakes/devices/createFakeDeviceServices';
-import { useBrowser } from '../support/browser';
-import { nodeTcpTransport, startLoopbackServer } from '../support/loopbackTcp';
+import { useBrowser } from '../support/browser/useBrowser';
+import { nodeTcpTransport, startLoopbackServer } from '../support/devices/loopbackTcp';
 import { waitUntil } from '../support/waitUntil';
 
 const { openScanPage } = useBrowser();

@@ -1,4 +1,4 @@
-import { useEngine } from '../support/useEngine';
+import { useEngine } from '../support/browser/useEngine';
 
 const { openScanPage } = useEngine();
 

@@ -1,5 +1,5 @@
-import { bundleScript } from '../support/bundleScript';
-import { useEngine } from '../support/useEngine';
+import { bundleScript } from '../support/browser/bundleScript';
+import { useEngine } from '../support/browser/useEngine';
 
 const { openScanPage } = useEngine();
 
@@ -52,7 +52,7 @@ test.each(['setValue', 'keystrokes'])(
   },
 );
 
-test('reports a value that a React input puts back to its old one', async () => {
+test('reports a value that a React input reverts', async () => {
   const html = createReactPage(
     `const Form = () => <input id="sku" value="5" onChange={() => {}} />;`,
   );

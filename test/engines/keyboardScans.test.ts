@@ -1,9 +1,9 @@
-import { useEngine } from '../support/useEngine';
+import { useEngine } from '../support/browser/useEngine';
 
 const { openScanPage } = useEngine();
 
 const EAN = '4006381333931';
-const PERSON_KEY_INTERVAL_MS = 120;
+const HUMAN_KEY_INTERVAL_MS = 120;
 const rules = [{ selector: '#sku' }];
 const RECORD_KEYS = `<script>var keys = '';
   document.addEventListener('keydown', (event) => { if (event.key !== 'Unidentified') keys += event.key; });
@@ -71,7 +71,7 @@ test('does not press the focused button with a space or the terminator', async (
   await expectResult('Boolean(window.isClicked)', false);
 });
 
-test('lets a page’s own scan listener hear a scan once', async () => {
+test('lets a page’s own scan listener receive a scan once', async () => {
   const keystrokeRules = [{ selector: 'body', inputMode: 'keystrokes', afterAction: 'enter' }];
   const { click, typeScan, expectResult } = await openScanPage({
     html: `<p>Scan</p>${RECORD_KEYS}`,
@@ -126,7 +126,7 @@ test('accepts Tab as the terminator', async () => {
   await expectValue('#sku', EAN);
 });
 
-test('ends a scan on silence when there is no terminator', async () => {
+test('ends a scan on a timeout when there is no terminator', async () => {
   const { click, waitForKeyboardGuard, typeText, expectValue } = await openScanPage({
     rules,
     keyboard: { terminator: 'none' },
@@ -143,7 +143,7 @@ test('leaves a person’s typing and Enter unchanged', async () => {
   const { click, typeText, expectSubmissions, expectLog } = await openScanPage({ rules });
   await click('#qty');
 
-  await typeText('125\n', PERSON_KEY_INTERVAL_MS);
+  await typeText('125\n', HUMAN_KEY_INTERVAL_MS);
 
   await expectSubmissions([{ sku: '', qty: '125' }]);
   await expectLog('status', []);
@@ -156,7 +156,7 @@ test('replays a person’s keys outside a field, once and in order', async () =>
   });
   await click('p');
 
-  await typeText('goto\n', PERSON_KEY_INTERVAL_MS);
+  await typeText('goto\n', HUMAN_KEY_INTERVAL_MS);
 
   await expectResult('keys', 'gotoEnter');
 });
@@ -167,7 +167,7 @@ test('lets a person press a button with Space', async () => {
   const { evaluate, typeText, expectResult } = await openScanPage({ html });
   await evaluate('save.focus()');
 
-  await typeText(' ', PERSON_KEY_INTERVAL_MS);
+  await typeText(' ', HUMAN_KEY_INTERVAL_MS);
 
   await expectResult('clickCount', 1);
 });
@@ -177,7 +177,7 @@ test('lets a person choose an option by typing', async () => {
   const { evaluate, typeText, expectValue } = await openScanPage({ html });
   await evaluate('dock.focus()');
 
-  await typeText('so', PERSON_KEY_INTERVAL_MS);
+  await typeText('so', HUMAN_KEY_INTERVAL_MS);
 
   await expectValue('#dock', 'South');
 });

@@ -1,4 +1,4 @@
-import { sendKeys } from '../support/sendKeys';
+import { sendKeys } from '../support/browser/sendKeys';
 import { createRuleByPicking, readPostedField, typeAddress } from './support/steps';
 import { usePreview } from './support/usePreview';
 

@@ -5,9 +5,9 @@ import { ConfigurationStore } from '../../src/core/configuration/ConfigurationSt
 import { Database } from '../../src/core/storage/Database';
 import { loadLastReadTimes } from '../../src/core/storage/lastReadRepository';
 import { listScanEvents } from '../../src/core/storage/scanEventRepository';
-import { createTestConfiguration } from '../support/createTestConfiguration';
+import { createTestConfiguration } from '../support/configuration/createTestConfiguration';
 import { FakeClock } from '../support/FakeClock';
-import { openTestConnection } from '../support/openTestConnection';
+import { openTestConnection } from '../support/storage/openTestConnection';
 
 const readFixture = (name) =>
   readFileSync(path.join(__dirname, '../fixtures/format-version-1', name));

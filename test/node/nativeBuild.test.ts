@@ -1,5 +1,5 @@
 import createAppConfig from '../../app.config';
-import { runPrebuild } from '../support/runPrebuild';
+import { runPrebuild } from './support/runPrebuild';
 
 const PREBUILD_TIMEOUT_MS = 300_000;
 

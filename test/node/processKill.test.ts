@@ -5,10 +5,10 @@ import path from 'node:path';
 import { loadConfiguration } from '../../src/core/storage/configurationRepository';
 import { Database } from '../../src/core/storage/Database';
 import { listScanEvents } from '../../src/core/storage/scanEventRepository';
-import { openFileConnection } from '../support/openFileConnection';
+import { openFileConnection } from '../support/storage/openFileConnection';
 
 const FIXTURE_PATH = path.join(__dirname, '../fixtures/format-version-1/database.sqlite');
-const WRITER_PATH = path.join(__dirname, '../support/writeUntilKilled.ts');
+const WRITER_PATH = path.join(__dirname, '../support/storage/writeUntilKilled.ts');
 
 let temporaryDirectory;
 beforeEach(() => (temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'scan-browser-'))));

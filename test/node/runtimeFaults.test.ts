@@ -1,11 +1,12 @@
 import { createFakeDeviceServices } from '../../dev/fakes/devices/createFakeDeviceServices';
 import { LAST_READ_SAVE_INTERVAL_MS } from '../../src/core/devices/LastReadTracker';
 import { WRITE_RETRY_DELAY_MS } from '../../src/core/scan-log/ScanLog';
-import { connectConfirmingPage } from '../support/connectConfirmingPage';
-import { encodeText, TCP_READER } from '../support/createTestDeviceManager';
-import { createTestRuntime } from '../support/createTestRuntime';
+import { connectConfirmingPage } from '../support/core/connectConfirmingPage';
+import { createTestRuntime } from '../support/core/createTestRuntime';
+import { TCP_READER } from '../support/devices/createTestDeviceManager';
+import { encodeText } from '../support/encodeText';
 import { FakeClock } from '../support/FakeClock';
-import { openTestConnection } from '../support/openTestConnection';
+import { openTestConnection } from '../support/storage/openTestConnection';
 
 /** Enough rows to need new database pages. */
 const VALUES = Array.from({ length: 100 }, (_, index) => `TAG-${index}`);

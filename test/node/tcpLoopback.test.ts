@@ -5,8 +5,8 @@ import { FakeTcpModule } from '../../dev/fakes/devices/FakeTcpModule';
 import { createRelayTcpModule } from '../../dev/tcp-adapter/createRelayTcpModule';
 import { startTcpAdapter } from '../../dev/tcp-adapter/startTcpAdapter';
 import { TcpTransport } from '../../src/core/devices/transports/TcpTransport';
-import { createTestDeviceManager, TCP_READER } from '../support/createTestDeviceManager';
-import { nodeTcpTransport, startLoopbackServer } from '../support/loopbackTcp';
+import { createTestDeviceManager, TCP_READER } from '../support/devices/createTestDeviceManager';
+import { nodeTcpTransport, startLoopbackServer } from '../support/devices/loopbackTcp';
 import { waitUntil } from '../support/waitUntil';
 
 // Node 20 has no global WebSocket.

@@ -6,12 +6,12 @@ import { FakeTransport } from '../../dev/fakes/devices/FakeTransport';
 import {
   createReader,
   createTestDeviceManager,
-  encodeText,
   READER_ID,
   TCP_READER,
-} from '../support/createTestDeviceManager';
+} from '../support/devices/createTestDeviceManager';
+import { nodeTcpTransport, startLoopbackServer } from '../support/devices/loopbackTcp';
+import { encodeText } from '../support/encodeText';
 import { FakeClock } from '../support/FakeClock';
-import { nodeTcpTransport, startLoopbackServer } from '../support/loopbackTcp';
 import { waitUntil } from '../support/waitUntil';
 
 const LINE = 'A1\r\n';

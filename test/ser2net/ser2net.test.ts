@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import net from 'node:net';
-import { createTestDeviceManager, TCP_READER } from '../support/createTestDeviceManager';
-import { nodeTcpTransport } from '../support/loopbackTcp';
+import { createTestDeviceManager, TCP_READER } from '../support/devices/createTestDeviceManager';
+import { nodeTcpTransport } from '../support/devices/loopbackTcp';
 import { waitUntil } from '../support/waitUntil';
 import { startSer2net } from './startSer2net';
 

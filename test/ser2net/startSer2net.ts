@@ -4,7 +4,7 @@ import { constants, existsSync, readFileSync } from 'node:fs';
 import { mkdtemp, open, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { startLoopbackServer } from '../support/loopbackTcp';
+import { findFreePort } from '../support/findFreePort';
 import { waitUntil } from '../support/waitUntil';
 
 /** The banner of Debian's sample configuration. ser2net sends it once the serial port is open. */
@@ -34,8 +34,7 @@ export async function startSer2net({ accepter = 'tcp', banner = DEBIAN_BANNER } 
   const [readerPath, adapterPath, configPath] = ['reader', 'adapter', 'ser2net.yaml'].map((name) =>
     join(directory, name),
   );
-  const { port, close } = await startLoopbackServer();
-  await close();
+  const port = await findFreePort();
   await writeFile(
     configPath,
     [

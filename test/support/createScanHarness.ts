@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import type { CoreServices } from '../../src/core/createRuntime';
-import { attachChromiumPage, type BridgeFaults } from './attachChromiumPage';
-import { createTestRuntime, type TestRuntime } from './createTestRuntime';
+import { attachChromiumPage, type BridgeFaults } from './browser/attachChromiumPage';
+import { createTestRuntime, type TestRuntime } from './core/createTestRuntime';
 
 export interface ScanHarness extends TestRuntime {
   close(): Promise<void>;

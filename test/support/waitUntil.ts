@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 2;
 const TIMEOUT_MS = 10_000;
@@ -8,6 +8,6 @@ export async function waitUntil(condition: () => unknown): Promise<void> {
   const deadlineMs = performance.now() + TIMEOUT_MS;
   while (!(await condition())) {
     if (performance.now() > deadlineMs) throw new Error(`Timed out waiting for ${condition}`);
-    await delay(POLL_INTERVAL_MS);
+    await sleep(POLL_INTERVAL_MS);
   }
 }

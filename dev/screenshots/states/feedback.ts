@@ -1,5 +1,5 @@
 import type { ScanResult } from '../../../src/core/scanning/ScanResult';
-import { createTestScanResult } from '../../../test/support/createTestScanResult';
+import { createTestScanResult } from '../../../test/support/core/createTestScanResult';
 import { createOversizedResults } from '../createSampleResults';
 import type { PreviewDriver } from '../PreviewDriver';
 import type { ScreenshotState } from '../ScreenshotState';

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { createPipelineFixture, PAGE_URL } from '../../../test/support/createPipelineFixture';
+import { PAGE_URL } from '../../../test/support/core/connectScriptedPage';
+import { createPipelineFixture } from '../../../test/support/core/createPipelineFixture';
 import { MAX_MESSAGE_LENGTH } from './PageBridge';
 import { createCommandScript, HELLO_MESSAGE } from './wireFormat';
 

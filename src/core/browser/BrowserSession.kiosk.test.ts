@@ -1,4 +1,4 @@
-import { createTestBrowserSession } from '../../../test/support/createTestBrowserSession';
+import { createTestBrowserSession } from '../../../test/support/core/createTestBrowserSession';
 import { BACKOFF_RESET_MS, DROPPED_RETRY_TIMEOUT_MS, MAX_RECOVERY_DELAY_MS } from './PageRecovery';
 
 const START_URL = 'https://example.test/receiving';

@@ -1,4 +1,4 @@
-import { createTestBrowserSession } from '../../../test/support/createTestBrowserSession';
+import { createTestBrowserSession } from '../../../test/support/core/createTestBrowserSession';
 import { SAMPLE_PAGE } from './samplePage';
 
 const START_URL = 'https://example.test/receiving';

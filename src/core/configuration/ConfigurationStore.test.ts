@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { createTestConfiguration } from '../../../test/support/createTestConfiguration';
+import { createTestConfiguration } from '../../../test/support/configuration/createTestConfiguration';
 import { FakeClock } from '../../../test/support/FakeClock';
 import { lastReadsTable, rulesTable } from '../storage/tables';
 import { ConfigurationStore } from './ConfigurationStore';

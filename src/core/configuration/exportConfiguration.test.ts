@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { configurationFileArbitrary } from '../../../test/support/configurationFileArbitrary';
-import { createTestConfiguration } from '../../../test/support/createTestConfiguration';
+import { configurationFileArbitrary } from '../../../test/support/configuration/configurationFileArbitrary';
+import { createTestConfiguration } from '../../../test/support/configuration/createTestConfiguration';
 import { FakeClock } from '../../../test/support/FakeClock';
 import { ConfigurationStore } from './ConfigurationStore';
 import { exportConfiguration } from './exportConfiguration';

@@ -2,7 +2,7 @@ import {
   createAdvertisement,
   createEddystoneAdvertisement,
 } from '../../../dev/fakes/devices/fakeAdvertisements';
-import { createTestDeviceManager } from '../../../test/support/createTestDeviceManager';
+import { createTestDeviceManager } from '../../../test/support/devices/createTestDeviceManager';
 import { DISCOVERY_DURATION_MS, MAX_DISCOVERY_RESULT_COUNT } from './DeviceDiscovery';
 
 async function startSearch(arrange = ({ ble }) => ble.setAdvertising(false)) {

@@ -1,4 +1,4 @@
-import { createTestDeviceManager } from '../../../test/support/createTestDeviceManager';
+import { createTestDeviceManager } from '../../../test/support/devices/createTestDeviceManager';
 
 const scan = { text: ']C1A1', medianIntervalMs: 5, isIncomplete: false };
 

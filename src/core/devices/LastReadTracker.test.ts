@@ -2,7 +2,7 @@ import {
   createTestDeviceManager,
   READER_ID,
   TCP_READER,
-} from '../../../test/support/createTestDeviceManager';
+} from '../../../test/support/devices/createTestDeviceManager';
 import { loadLastReadTimes } from '../storage/lastReadRepository';
 import { LAST_READ_SAVE_INTERVAL_MS } from './LastReadTracker';
 

@@ -1,7 +1,11 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import * as fc from 'fast-check';
-import { createTestDecoder, decodeLine, ERROR } from '../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../test/support/listReaderVectors';
+import {
+  createTestDecoder,
+  decodeLine,
+  ERROR,
+} from '../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../test/support/devices/listReaderVectors';
 import { ERROR_REMINDER_INTERVAL_MS, MAX_REPEATED_ERROR_COUNT } from './ErrorThrottle';
 import { PARSERS } from './parsers';
 import { PROTOCOLS } from './protocols';

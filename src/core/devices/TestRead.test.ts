@@ -1,9 +1,9 @@
 import {
   createTestDeviceManager,
-  encodeText,
   READER_ID,
   TCP_READER,
-} from '../../../test/support/createTestDeviceManager';
+} from '../../../test/support/devices/createTestDeviceManager';
+import { encodeText } from '../../../test/support/encodeText';
 import { DEFAULT_KEYBOARD_DEVICE } from '../configuration/keyboardDevice';
 import { TEST_READ_TIMEOUT_MS } from './TestRead';
 

@@ -6,7 +6,7 @@ const MAX_REPORTED_KEYS_PER_STREAM = 100;
 
 /**
  * An RFID reader repeats every tag in its range without end, so only the first duplicate of each
- * value in a stream is news to the operator.
+ * value in a stream is reported.
  */
 export class DuplicateStreamDetector {
   private readonly reportedKeys = new Set<string>();

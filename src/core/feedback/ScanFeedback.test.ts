@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { FakeFeedbackPlayer } from '../../../dev/fakes/FakeFeedbackPlayer';
-import { createTestScanResult } from '../../../test/support/createTestScanResult';
-import { createTestConfiguration } from '../../../test/support/createTestConfiguration';
+import { createTestScanResult } from '../../../test/support/core/createTestScanResult';
+import { createTestConfiguration } from '../../../test/support/configuration/createTestConfiguration';
 import { FakeClock } from '../../../test/support/FakeClock';
 import { MIN_UPDATE_INTERVAL_MS, UpdateScheduler } from '../common/UpdateScheduler';
 import { DUPLICATE_STREAM_TIMEOUT_MS } from './DuplicateStreamDetector';

@@ -25,7 +25,7 @@ export const NOTICE_DURATIONS_MS: Record<FeedbackSignal, number> = {
 export interface ScanNotice {
   signal: FeedbackSignal;
   result: ScanResult;
-  /** The number of failures that this one replaced before they had their time on screen. */
+  /** The number of failures that this one replaced before their hold time had elapsed. */
   replacedFailureCount: number;
 }
 

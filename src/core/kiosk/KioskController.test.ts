@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { FakeScreenWakeLock } from '../../../dev/fakes/FakeScreenWakeLock';
 import { FakeSecureStore } from '../../../dev/fakes/FakeSecureStore';
-import { createTestConfiguration } from '../../../test/support/createTestConfiguration';
+import { createTestConfiguration } from '../../../test/support/configuration/createTestConfiguration';
 import { FakeClock } from '../../../test/support/FakeClock';
 import { KioskController, MAX_BLOCKED_HOST_COUNT } from './KioskController';
 

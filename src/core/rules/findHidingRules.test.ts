@@ -1,4 +1,4 @@
-import { createRule } from '../../../test/support/createRule';
+import { createRule } from '../../../test/support/configuration/createRule';
 import { findHidingRules } from './findHidingRules';
 
 const binsOnly = { valueRegex: '^BIN', onMismatch: 'nextRule' };

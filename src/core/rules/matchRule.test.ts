@@ -1,4 +1,4 @@
-import { createRule } from '../../../test/support/createRule';
+import { createRule } from '../../../test/support/configuration/createRule';
 import { isRuleApplicable, matchRule } from './matchRule';
 
 const scan = { url: 'https://wms.example.test/receiving', deviceId: 'reader', value: 'Q24' };

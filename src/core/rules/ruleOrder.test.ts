@@ -1,4 +1,4 @@
-import { createRule } from '../../../test/support/createRule';
+import { createRule } from '../../../test/support/configuration/createRule';
 import { groupRules, moveRule } from './ruleOrder';
 
 const rules = [

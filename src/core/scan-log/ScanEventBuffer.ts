@@ -39,7 +39,7 @@ export class ScanEventBuffer {
   removeEvents(events: readonly ScanEvent[]): void {
     const removedEvents = new Set(events);
     this.events = this.listEvents().filter((event) => !removedEvents.has(event));
-    this.forgetEvictedDuplicates();
+    this.deleteEvictedDuplicates();
   }
 
   private mergeDuplicate(result: ScanResult): ScanEvent {
@@ -66,10 +66,10 @@ export class ScanEventBuffer {
     this.events = selectRetainedEvents(events);
     this.changedEventsById.clear();
     if (this.duplicateEventsByKey.size > MAX_TRACKED_DUPLICATE_COUNT)
-      this.forgetEvictedDuplicates();
+      this.deleteEvictedDuplicates();
   }
 
-  private forgetEvictedDuplicates(): void {
+  private deleteEvictedDuplicates(): void {
     const retainedEvents = new Set(this.events);
     this.duplicateEventsByKey.forEach((event, duplicateKey) => {
       if (!retainedEvents.has(event)) this.duplicateEventsByKey.delete(duplicateKey);

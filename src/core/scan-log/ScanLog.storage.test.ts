@@ -1,4 +1,4 @@
-import { createTestScanLog } from '../../../test/support/createTestScanLog';
+import { createTestScanLog } from '../../../test/support/core/createTestScanLog';
 import { WRITE_DELAY_MS, WRITE_RETRY_DELAY_MS } from './ScanLog';
 
 /** Larger than a database page, so storing it needs a new page. */

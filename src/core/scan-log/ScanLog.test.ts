@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createTestScanLog } from '../../../test/support/createTestScanLog';
+import { createTestScanLog } from '../../../test/support/core/createTestScanLog';
 import { MASKED_VALUE } from '../scanning/ScanResult';
 import { MAX_DUPLICATE_EVENT_COUNT, MAX_SCAN_EVENT_COUNT, RECENT_EVENT_AGE_MS } from './retention';
 import { MAX_TRACKED_DUPLICATE_COUNT } from './ScanEventBuffer';

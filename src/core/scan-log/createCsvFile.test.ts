@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
-import { createScanEvent } from '../../../test/support/createScanEvent';
+import { createScanEvent } from '../../../test/support/core/createScanEvent';
 import { createCsvFile } from './createCsvFile';
 
 const EXPORT_TIME_MS = Date.UTC(2027, 0, 2, 14, 30, 5);

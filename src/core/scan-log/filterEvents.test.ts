@@ -1,4 +1,4 @@
-import { createScanEvent } from '../../../test/support/createScanEvent';
+import { createScanEvent } from '../../../test/support/core/createScanEvent';
 import { groupEventsByFilter, searchEvents } from './filterEvents';
 
 const barcode = createScanEvent('(01)4006381333931', { ruleName: 'SKU' });

@@ -1,4 +1,4 @@
-import { createScanEvent } from '../../../test/support/createScanEvent';
+import { createScanEvent } from '../../../test/support/core/createScanEvent';
 import { groupEventsByDay } from './groupEventsByDay';
 
 const createEventAt = (localTime) =>

@@ -8,18 +8,19 @@ export const RECENT_EVENT_AGE_MS = 10 * 60_000;
 
 /**
  * Reduces `events`, sorted newest first, to `MAX_SCAN_EVENT_COUNT`. The oldest are evicted, except
- * that duplicates go first where they would displace recent scans or take over the log.
+ * that duplicates go first where they would displace recent scans or exceed
+ * `MAX_DUPLICATE_EVENT_COUNT`.
  */
 export function selectRetainedEvents(events: readonly ScanEvent[]): readonly ScanEvent[] {
   const [newestEvent] = events;
   if (!newestEvent || events.length <= MAX_SCAN_EVENT_COUNT) return events;
 
   const recentSince = new Date(Date.parse(newestEvent.at) - RECENT_EVENT_AGE_MS).toISOString();
-  const otherEvents = events.filter(({ status }) => status !== 'duplicate');
-  const recentEventCount = otherEvents.filter(({ at }) => at >= recentSince).length;
+  const nonDuplicateEvents = events.filter(({ status }) => status !== 'duplicate');
+  const recentEventCount = nonDuplicateEvents.filter(({ at }) => at >= recentSince).length;
   const reservedCount = Math.max(
     recentEventCount,
-    Math.min(otherEvents.length, MAX_SCAN_EVENT_COUNT - MAX_DUPLICATE_EVENT_COUNT),
+    Math.min(nonDuplicateEvents.length, MAX_SCAN_EVENT_COUNT - MAX_DUPLICATE_EVENT_COUNT),
   );
 
   let remainingDuplicateCount = MAX_SCAN_EVENT_COUNT - reservedCount;

@@ -1,4 +1,4 @@
-import { createPipelineFixture } from '../../../test/support/createPipelineFixture';
+import { createPipelineFixture } from '../../../test/support/core/createPipelineFixture';
 
 async function openFixture(profile: object, options: object = {}) {
   const fixture = await createPipelineFixture({ profile, ...options });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { createPipelineFixture, PAGE_URL } from '../../../test/support/createPipelineFixture';
+import { PAGE_URL } from '../../../test/support/core/connectScriptedPage';
+import { createPipelineFixture } from '../../../test/support/core/createPipelineFixture';
 
 const OTHER_URL = 'https://other.test/receiving';
 const DRAIN_TIME_MS = 600_000;

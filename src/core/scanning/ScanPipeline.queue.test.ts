@@ -1,4 +1,4 @@
-import { createPipelineFixture } from '../../../test/support/createPipelineFixture';
+import { createPipelineFixture } from '../../../test/support/core/createPipelineFixture';
 import { MAX_WAITING_SCAN_COUNT } from './DeliveryQueue';
 
 test('keeps one scan in flight', async () => {

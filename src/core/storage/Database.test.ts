@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { openTestConnection } from '../../../test/support/openTestConnection';
+import { openTestConnection } from '../../../test/support/storage/openTestConnection';
 import { Database, NewerDatabaseError } from './Database';
 import { MIGRATIONS } from './migrations';
 import { lastReadsTable } from './tables';

@@ -1,7 +1,10 @@
 import net from 'node:net';
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
-import { createTestDeviceManager, TCP_READER } from '../../../test/support/createTestDeviceManager';
-import { startLoopbackServer } from '../../../test/support/loopbackTcp';
+import {
+  createTestDeviceManager,
+  TCP_READER,
+} from '../../../test/support/devices/createTestDeviceManager';
+import { startLoopbackServer } from '../../../test/support/devices/loopbackTcp';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { TcpTransport } from '../../core/devices/transports/TcpTransport';
 import { nativeTcp } from './nativeTcp';

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { DEMO_DEVICES } from '../../../dev/demoConfiguration';
-import { readPageView } from '../../../test/support/FakePageView';
-import { renderApp } from '../../../test/support/renderApp';
+import { readPageView } from '../../../test/support/screens/FakePageView';
+import { renderApp } from '../../../test/support/screens/renderApp';
 
 const START_URL = 'https://example.test/receiving';
 const PIN = '2468';

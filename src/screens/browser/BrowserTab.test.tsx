@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEMO_DEVICES } from '../../../dev/demoConfiguration';
-import { readPageView } from '../../../test/support/FakePageView';
-import { createTestServices, renderApp } from '../../../test/support/renderApp';
+import { readPageView } from '../../../test/support/screens/FakePageView';
+import { createTestServices, renderApp } from '../../../test/support/screens/renderApp';
 import { SAMPLE_PAGE } from '../../core/browser/samplePage';
 
 const START_URL = 'https://wms.example.test/receiving';

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { FakeDialogs } from '../../../dev/fakes/FakeDialogs';
-import { setWindowSize } from '../../../test/support/setWindowSize';
+import { setWindowSize } from '../../../test/support/screens/setWindowSize';
 import { Button } from '../../ui/Button';
 import { createListDetailNavigator } from '../../ui/createListDetailNavigator';
 import { useListDetail } from '../../ui/ListDetailContext';

@@ -1,14 +1,14 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { DEMO_DEVICES } from '../../../dev/demoConfiguration';
-import { createTestScanResult } from '../../../test/support/createTestScanResult';
-import { renderApp } from '../../../test/support/renderApp';
+import { createTestScanResult } from '../../../test/support/core/createTestScanResult';
+import { renderApp } from '../../../test/support/screens/renderApp';
 import { MIN_UPDATE_INTERVAL_MS } from '../../core/common/UpdateScheduler';
 
 const REJECTED = { status: 'error', errorText: 'Value rejected by rule' };
-const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
 
-beforeEach(() => announce.mockClear());
+beforeEach(() => announceSpy.mockClear());
 
 async function openApp(options = {}) {
   const app = await renderApp(options);
@@ -89,7 +89,7 @@ describe('screen reader', () => {
 
     await reportScan('A1', { fieldLabel: 'SKU' });
 
-    expect(announce.mock.calls).toEqual([['Posted to SKU · Ring scanner\nA1']]);
+    expect(announceSpy.mock.calls).toEqual([['Posted to SKU · Ring scanner\nA1']]);
   });
 
   test('skips the successes of a burst but not its failure', async () => {
@@ -99,7 +99,7 @@ describe('screen reader', () => {
     await reportScan('A2');
     await reportScan('A3', REJECTED);
 
-    expect(announce.mock.calls.flat()).toEqual([
+    expect(announceSpy.mock.calls.flat()).toEqual([
       'Posted · Ring scanner\nA1',
       'Scan failed. Value rejected by rule\nA3',
     ]);

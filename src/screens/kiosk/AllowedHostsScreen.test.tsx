@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/screens/renderApp';
 
 const getAllowedHosts = (app) => app.runtime.configuration.store.getState().profile.allowedHosts;
-
-async function pressButton(app, name) {
-  await app.user.press(screen.getByRole('button', { name }));
-  await app.advanceByMs(0);
-}
 
 async function renderAllowedHosts({ allowedHosts = [], blockedHosts = [] } = {}) {
   const app = await renderApp({
@@ -14,13 +9,13 @@ async function renderAllowedHosts({ allowedHosts = [], blockedHosts = [] } = {})
     configuration: { profile: { startUrl: 'https://wms.example.test/receiving', allowedHosts } },
     prepareRuntime: ({ kiosk }) => blockedHosts.forEach((host) => kiosk.recordBlockedHost(host)),
   });
-  await pressButton(app, /^Allowed hosts/);
+  await app.pressControl(/^Allowed hosts/);
   return app;
 }
 
 async function addHost(app, text) {
   await app.user.paste(screen.getByLabelText('Add a host'), text);
-  await pressButton(app, 'Add');
+  await app.pressControl('Add');
 }
 
 test("lists the start page's host, which cannot be removed", async () => {
@@ -52,7 +47,7 @@ test('asks before leaving with a host that was not added', async () => {
   const app = await renderAllowedHosts();
   await app.user.paste(screen.getByLabelText('Add a host'), 'login.example.test');
 
-  await pressButton(app, 'Back');
+  await app.pressControl('Back');
   await app.answerDialog('Keep editing');
 
   expect(screen.getByLabelText('Add a host')).toHaveDisplayValue('login.example.test');
@@ -61,7 +56,7 @@ test('asks before leaving with a host that was not added', async () => {
 test('removes a host', async () => {
   const app = await renderAllowedHosts({ allowedHosts: ['a.test', 'b.test'] });
 
-  await pressButton(app, 'Remove a.test');
+  await app.pressControl('Remove a.test');
 
   expect(getAllowedHosts(app)).toEqual(['b.test']);
 });
@@ -69,7 +64,7 @@ test('removes a host', async () => {
 test('moves a blocked host to the allowed hosts', async () => {
   const app = await renderAllowedHosts({ blockedHosts: ['login.example.test'] });
 
-  await pressButton(app, 'Allow login.example.test');
+  await app.pressControl('Allow login.example.test');
 
   expect(getAllowedHosts(app)).toEqual(['login.example.test']);
   expect(screen.getByText('Nothing blocked')).toBeOnTheScreen();

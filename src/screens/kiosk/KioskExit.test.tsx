@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DEMO_DEVICES } from '../../../dev/demoConfiguration';
-import { enterPin, typeDigits } from '../../../test/support/enterPin';
-import { readPageView } from '../../../test/support/FakePageView';
-import { renderApp } from '../../../test/support/renderApp';
+import { enterPin, typeDigits } from '../../../test/support/screens/enterPin';
+import { readPageView } from '../../../test/support/screens/FakePageView';
+import { renderApp } from '../../../test/support/screens/renderApp';
 import { PROMPT_IDLE_TIMEOUT_MS } from './usePinEntry';
 
 const PIN = '2468';

@@ -1,18 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { enterPin } from '../../../test/support/enterPin';
-import { renderApp } from '../../../test/support/renderApp';
+import { enterPin } from '../../../test/support/screens/enterPin';
+import { renderApp } from '../../../test/support/screens/renderApp';
 
 const PIN = '2468';
 const START_URL = 'https://example.test/';
 
 const getProfile = (app) => app.runtime.configuration.store.getState().profile;
-const pressButton = (app, name) => app.user.press(screen.getByRole('button', { name }));
-const pressSwitch = (app) => app.user.press(screen.getByRole('switch', { name: 'Kiosk mode' }));
+const pressSwitch = (app) => app.pressControl('Kiosk mode', 'switch');
 
 async function renderKioskSettings({ profile = { startUrl: START_URL }, ...options } = {}) {
   const app = await renderApp({ tab: 'Settings', configuration: { profile }, ...options });
-  await pressButton(app, /^Kiosk mode/);
+  await app.pressControl(/^Kiosk mode/);
   return app;
 }
 
@@ -44,7 +43,7 @@ describe('switching kiosk mode on', () => {
     await pressSwitch(app);
     await app.answerDialog('Choose PIN');
 
-    await pressButton(app, 'Cancel');
+    await app.pressControl('Cancel');
 
     expect(screen.getByRole('switch', { name: 'Kiosk mode' })).not.toBeChecked();
     expect(getProfile(app).kioskEnabled).toBe(false);
@@ -68,7 +67,6 @@ test('switches a paused kiosk off', async () => {
   });
 
   await pressSwitch(app);
-  await app.advanceByMs(0);
 
   expect(getProfile(app).kioskEnabled).toBe(false);
 });
@@ -76,7 +74,7 @@ test('switches a paused kiosk off', async () => {
 describe('PIN', () => {
   test('starts over if the two entries differ', async () => {
     const app = await renderKioskSettings();
-    await pressButton(app, /^Set PIN/);
+    await app.pressControl(/^Set PIN/);
 
     await enterPin(app, PIN);
     await enterPin(app, '1357');
@@ -87,7 +85,7 @@ describe('PIN', () => {
 
   test('shows a failed save and allows a retry', async () => {
     const app = await renderKioskSettings();
-    await pressButton(app, /^Set PIN/);
+    await app.pressControl(/^Set PIN/);
     await enterPin(app, PIN);
 
     app.services.secureStore.shouldFailWrites = true;
@@ -101,7 +99,7 @@ describe('PIN', () => {
 
   test('changes after the current PIN', async () => {
     const app = await renderKioskSettings({ pin: PIN });
-    await pressButton(app, /^Change PIN/);
+    await app.pressControl(/^Change PIN/);
 
     for (const pin of [PIN, '13579', '13579']) await enterPin(app, pin);
 
@@ -110,7 +108,7 @@ describe('PIN', () => {
 
   test('does not offer a new PIN after a wrong current one', async () => {
     const app = await renderKioskSettings({ pin: PIN });
-    await pressButton(app, /^Change PIN/);
+    await app.pressControl(/^Change PIN/);
 
     await enterPin(app, '1111');
 
@@ -122,9 +120,8 @@ describe('PIN', () => {
 test('shows an imported idle timeout and saves another', async () => {
   const app = await renderKioskSettings({ profile: { idleResetSeconds: 45 } });
 
-  await pressButton(app, 'Reset when idle, 45 seconds');
-  await app.user.press(screen.getByRole('radio', { name: '5 minutes' }));
-  await app.advanceByMs(0);
+  await app.pressControl('Reset when idle, 45 seconds');
+  await app.pressControl('5 minutes', 'radio');
 
   expect(getProfile(app).idleResetSeconds).toBe(300);
 });

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { DEMO_DEVICES } from '../../../dev/demoConfiguration';
-import { createTestScanResult } from '../../../test/support/createTestScanResult';
-import { openTestConnection } from '../../../test/support/openTestConnection';
-import { createTestServices, renderApp } from '../../../test/support/renderApp';
+import { createTestScanResult } from '../../../test/support/core/createTestScanResult';
+import { openTestConnection } from '../../../test/support/storage/openTestConnection';
+import { createTestServices, renderApp } from '../../../test/support/screens/renderApp';
 import { MIN_UPDATE_INTERVAL_MS } from '../../core/common/UpdateScheduler';
 import { WRITE_DELAY_MS } from '../../core/scan-log/ScanLog';
 
@@ -28,9 +28,8 @@ async function openLog(results = RESULTS, options = {}) {
         scanLog.recordResult({ ...result, sequenceNumber: index + 1 }),
       ),
   });
-  const press = (name, role = 'button') => app.user.press(screen.getByRole(role, { name }));
-  await press(/^Scan log/);
-  return { ...app, press };
+  await app.pressControl(/^Scan log/);
+  return app;
 }
 
 /** Returns each row's label without its time, which depends on the time zone. */
@@ -95,9 +94,9 @@ test('renders only the rows near the viewport of a full log', async () => {
 
 describe('search and filter', () => {
   test('shows errors and missing targets under Failed', async () => {
-    const { press } = await openLog();
+    const { pressControl } = await openLog();
 
-    await press('Failed 2', 'radio');
+    await pressControl('Failed 2', 'radio');
 
     expect(listRows()).toEqual([expect.stringContaining('BIN-42'), expect.stringContaining('ABC')]);
   });
@@ -112,20 +111,20 @@ describe('search and filter', () => {
   });
 
   test('offers all scans when nothing matches', async () => {
-    const { user, press } = await openLog();
-    await press('Posted 1', 'radio');
+    const { user, pressControl } = await openLog();
+    await pressControl('Posted 1', 'radio');
     await user.paste(screen.getByLabelText('Search scans'), 'BIN');
 
-    await press('Show all scans');
+    await pressControl('Show all scans');
 
     expect(listRows()).toHaveLength(RESULTS.length);
   });
 });
 
 test('shows the raw value and the page in the detail', async () => {
-  const { press } = await openLog();
+  const { pressControl } = await openLog();
 
-  await press(/^Posted, 18.45/);
+  await pressControl(/^Posted, 18.45/);
 
   expect(screen.getByText('ST,GS,18.45kg')).toBeOnTheScreen();
   expect(screen.getByText('https://wms.example.test/receiving')).toBeOnTheScreen();
@@ -133,10 +132,10 @@ test('shows the raw value and the page in the detail', async () => {
 
 describe('export', () => {
   test('shares the whole log as CSV, whatever the filter', async () => {
-    const { press, services } = await openLog();
-    await press('Posted 1', 'radio');
+    const { pressControl, services } = await openLog();
+    await pressControl('Posted 1', 'radio');
 
-    await press('Export as CSV');
+    await pressControl('Export as CSV');
 
     const [file] = services.sharing.sharedFiles;
     expect(file.mimeType).toBe('text/csv');
@@ -144,10 +143,10 @@ describe('export', () => {
   });
 
   test('reports a failure', async () => {
-    const { press, services, answerDialog } = await openLog();
+    const { pressControl, services, answerDialog } = await openLog();
     services.sharing.shareFile = () => Promise.reject(new Error('No space left on device'));
 
-    await press('Export as CSV');
+    await pressControl('Export as CSV');
 
     expect(await answerDialog('OK')).toMatchObject({ title: 'Couldn’t export the log' });
   });
@@ -157,9 +156,9 @@ test.each([
   ['Clear log', 0],
   ['Cancel', RESULTS.length],
 ])('answering %s to Clear leaves %i rows', async (answer, expectedRowCount) => {
-  const { press, answerDialog } = await openLog();
+  const { pressControl, answerDialog } = await openLog();
 
-  await press('Clear log');
+  await pressControl('Clear log');
   await answerDialog(answer);
 
   expect(listRows()).toHaveLength(expectedRowCount);
@@ -169,11 +168,10 @@ test.each([
   ['an empty log', []],
   ['a log with scans', RESULTS],
 ])('turns %s back on', async (_, results) => {
-  const { press, runtime, advanceByMs } = await openLog(results);
+  const { pressControl, runtime } = await openLog(results);
   await act(() => runtime.configuration.updateProfile({ logEnabled: false }));
 
-  await press('Turn on');
-  await advanceByMs(0);
+  await pressControl('Turn on');
 
   expect(runtime.configuration.store.getState().profile.logEnabled).toBe(true);
 });

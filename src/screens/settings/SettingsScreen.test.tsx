@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { createTestScanResult } from '../../../test/support/createTestScanResult';
-import { renderApp } from '../../../test/support/renderApp';
+import { createTestScanResult } from '../../../test/support/core/createTestScanResult';
+import { renderApp } from '../../../test/support/screens/renderApp';
 
 const renderSettings = (options = {}) => renderApp({ tab: 'Settings', ...options });
 const getProfile = ({ runtime }) => runtime.configuration.store.getState().profile;
-const logOneScan = (runtime) => runtime.scanLog.recordResult(createTestScanResult('A1'));
+const recordOneScan = (runtime) => runtime.scanLog.recordResult(createTestScanResult('A1'));
 
 test('shows the current value of each setting', async () => {
   await renderSettings({
@@ -16,7 +16,7 @@ test('shows the current value of each setting', async () => {
       },
       measurement: { unit: 'in', step: '1/8' },
     },
-    prepareRuntime: logOneScan,
+    prepareRuntime: recordOneScan,
   });
 
   for (const name of [
@@ -78,7 +78,7 @@ describe('switching the log off', () => {
     ['Clear log', 0],
     ['Keep events', 1],
   ])('and answering %s leaves %i events', async (answer, expectedCount) => {
-    const { user, runtime, answerDialog } = await renderSettings({ prepareRuntime: logOneScan });
+    const { user, runtime, answerDialog } = await renderSettings({ prepareRuntime: recordOneScan });
 
     await user.press(screen.getByRole('switch', { name: 'Keep a log' }));
     await answerDialog(answer);

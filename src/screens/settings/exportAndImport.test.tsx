@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/screens/renderApp';
 
 const RULE = { name: 'SKU', urlPattern: '*/receiving*', selector: '#sku' };
 const FILE = {
@@ -11,19 +11,18 @@ const FILE = {
   rules: [RULE, { ...RULE, name: 'Bin' }],
 };
 const KIOSK_FILE = { ...FILE, profile: { ...FILE.profile, kioskEnabled: true } };
-const OLD_SETUP = { configuration: { rules: [{ ...RULE, name: 'Old' }] } };
+const EXISTING_CONFIGURATION = { configuration: { rules: [{ ...RULE, name: 'Old' }] } };
 
 async function openPage(title, options) {
   const app = await renderApp({ tab: 'Settings', ...options });
-  const press = (name) => app.user.press(screen.getByRole('button', { name }));
-  await press(new RegExp(`^${title},`));
-  return { ...app, press, getState: app.runtime.configuration.store.getState };
+  await app.pressControl(new RegExp(`^${title},`));
+  return { ...app, getState: app.runtime.configuration.store.getState };
 }
 
-async function chooseFile(file, options = OLD_SETUP) {
+async function chooseFile(file, options = EXISTING_CONFIGURATION) {
   const app = await openPage('Import', options);
   app.services.filePicker.setNextFile(typeof file === 'string' ? file : JSON.stringify(file));
-  await app.press('Choose file');
+  await app.pressControl('Choose file');
   return app;
 }
 
@@ -31,28 +30,28 @@ const listRuleNames = ({ getState }) => getState().rules.map((rule) => rule.name
 
 test('an exported file gives an empty app the same configuration', async () => {
   const source = await openPage('Export', { configuration: FILE });
-  await source.press('Share file');
+  await source.pressControl('Share file');
   await screen.unmount();
 
   const target = await chooseFile(source.services.sharing.sharedFiles[0].text, {});
-  await target.press('Replace configuration');
+  await target.pressControl('Replace configuration');
 
   expect(target.getState()).toEqual(source.getState());
 });
 
 test('the export of a tablet with a PIN mentions no PIN', async () => {
-  const { press, services } = await openPage('Export', { configuration: FILE, pin: '2468' });
+  const { pressControl, services } = await openPage('Export', { configuration: FILE, pin: '2468' });
 
-  await press('Share file');
+  await pressControl('Share file');
 
   expect(services.sharing.sharedFiles[0].text).not.toMatch(/pin|hash|salt/i);
 });
 
 test('a failed export is reported', async () => {
-  const { press, services, answerDialog } = await openPage('Export', {});
+  const { pressControl, services, answerDialog } = await openPage('Export', {});
   jest.spyOn(services.sharing, 'shareFile').mockRejectedValue(new Error('disk full'));
 
-  await press('Share file');
+  await pressControl('Share file');
 
   expect(await answerDialog('OK')).toMatchObject({ title: 'Couldn’t export' });
 });
@@ -69,7 +68,7 @@ test('choosing a file shows its summary and changes nothing yet', async () => {
 test('confirming the summary replaces the configuration', async () => {
   const app = await chooseFile(FILE);
 
-  await app.press('Replace configuration');
+  await app.pressControl('Replace configuration');
 
   expect(screen.getByText('Configuration imported')).toBeOnTheScreen();
   expect(listRuleNames(app)).toEqual(['SKU', 'Bin']);
@@ -77,10 +76,10 @@ test('confirming the summary replaces the configuration', async () => {
 
 test('a reader that was paired while the summary was open stays paired', async () => {
   const reader = { id: 'reader', name: 'Reader', kind: 'ble', autoConnect: false };
-  const { press, runtime, getState } = await chooseFile({ devices: [reader] });
+  const { pressControl, runtime, getState } = await chooseFile({ devices: [reader] });
   await act(() => runtime.configuration.saveDevice({ ...reader, bleId: 'AA:BB' }));
 
-  await press('Replace configuration');
+  await pressControl('Replace configuration');
 
   expect(getState().devices[0].bleId).toBe('AA:BB');
 });
@@ -93,29 +92,29 @@ test('an invalid file shows the record and field', async () => {
 });
 
 test('a file that cannot be read says what to do', async () => {
-  const { press, services } = await openPage('Import', {});
+  const { pressControl, services } = await openPage('Import', {});
   jest.spyOn(services.filePicker, 'pickFile').mockRejectedValue(new Error('provider offline'));
 
-  await press('Choose file');
+  await pressControl('Choose file');
 
   expect(screen.getByText(/^The file couldn’t be read/)).toBeOnTheScreen();
 });
 
 test('cancelling the picker keeps the summary of the chosen file', async () => {
-  const { press } = await chooseFile(FILE);
+  const { pressControl } = await chooseFile(FILE);
 
-  await press('Change file');
+  await pressControl('Change file');
 
   expect(screen.getByText('2 rules')).toBeOnTheScreen();
 });
 
 test('a failed save keeps the summary for another attempt', async () => {
-  const { press, runtime, answerDialog } = await chooseFile(FILE);
+  const { pressControl, runtime, answerDialog } = await chooseFile(FILE);
   jest
     .spyOn(runtime.configuration, 'replaceConfiguration')
     .mockRejectedValue(new Error('disk full'));
 
-  await press('Replace configuration');
+  await pressControl('Replace configuration');
 
   expect(await answerDialog('OK')).toMatchObject({ title: 'Couldn’t save' });
   expect(screen.getByRole('button', { name: 'Replace configuration' })).toBeEnabled();
@@ -123,30 +122,30 @@ test('a failed save keeps the summary for another attempt', async () => {
 
 describe('a file with kiosk mode on', () => {
   test('locks a tablet that has a PIN', async () => {
-    const { press, runtime } = await chooseFile(KIOSK_FILE, { pin: '2468' });
+    const { pressControl, runtime } = await chooseFile(KIOSK_FILE, { pin: '2468' });
 
-    await press('Replace configuration');
+    await pressControl('Replace configuration');
 
     expect(runtime.kiosk.store.getState().isLocked).toBe(true);
   });
 
   test('locks a kiosk that was exited for the import', async () => {
-    const { press, runtime } = await chooseFile(KIOSK_FILE, {
+    const { pressControl, runtime } = await chooseFile(KIOSK_FILE, {
       configuration: KIOSK_FILE,
       pin: '2468',
       prepareRuntime: ({ kiosk }) => kiosk.pauseKiosk('2468'),
     });
 
-    await press('Replace configuration');
+    await pressControl('Replace configuration');
 
     expect(runtime.kiosk.store.getState().isLocked).toBe(true);
   });
 
   test('locks a tablet without a PIN once one is set', async () => {
-    const { press, runtime } = await chooseFile(KIOSK_FILE);
+    const { pressControl, runtime } = await chooseFile(KIOSK_FILE);
 
-    await press('Replace configuration');
-    for (const key of [...'2468', 'Confirm PIN', ...'2468', 'Confirm PIN']) await press(key);
+    await pressControl('Replace configuration');
+    for (const key of [...'2468', 'Confirm PIN', ...'2468', 'Confirm PIN']) await pressControl(key);
 
     expect(runtime.kiosk.store.getState().isLocked).toBe(true);
   });
@@ -154,8 +153,8 @@ describe('a file with kiosk mode on', () => {
   test('is imported with kiosk mode off if the PIN setup is cancelled', async () => {
     const app = await chooseFile(KIOSK_FILE);
 
-    await app.press('Replace configuration');
-    await app.press('Cancel');
+    await app.pressControl('Replace configuration');
+    await app.pressControl('Cancel');
 
     expect(screen.getByText('Kiosk mode is off')).toBeOnTheScreen();
     expect(app.getState()).toMatchObject({ profile: { kioskEnabled: false }, rules: FILE.rules });

@@ -1,24 +1,22 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/screens/renderApp';
 
 async function openPage(title, options = {}) {
   const app = await renderApp({ tab: 'Settings', ...options });
-  const press = (name, role = 'button') => app.user.press(screen.getByRole(role, { name }));
-  await press(new RegExp(`^${title},`));
+  await app.pressControl(new RegExp(`^${title},`));
   return {
     ...app,
-    press,
     getState: app.runtime.configuration.store.getState,
-    fill: (label, text) => app.user.paste(screen.getByLabelText(label), text),
+    fillField: (label, text) => app.user.paste(screen.getByLabelText(label), text),
   };
 }
 
 describe('Start page', () => {
   test('saves a typed address and shows it in the list', async () => {
-    const { fill, press } = await openPage('Start page');
+    const { fillField, pressControl } = await openPage('Start page');
 
-    await fill('Web address', ' WMS.example.test/receiving ');
-    await press('Save');
+    await fillField('Web address', ' WMS.example.test/receiving ');
+    await pressControl('Save');
 
     expect(
       screen.getByRole('button', { name: 'Start page, wms.example.test/receiving' }),
@@ -26,62 +24,62 @@ describe('Start page', () => {
   });
 
   test('shows the URL that a typed address opens', async () => {
-    const { fill } = await openPage('Start page');
+    const { fillField } = await openPage('Start page');
 
-    await fill('Web address', '10.0.4.21:8080');
+    await fillField('Web address', '10.0.4.21:8080');
 
     expect(screen.getByText('Opens http://10.0.4.21:8080/')).toBeOnTheScreen();
   });
 
   test('shows an error under an invalid address', async () => {
-    const { fill, press } = await openPage('Start page');
+    const { fillField, pressControl } = await openPage('Start page');
 
-    await fill('Web address', 'two words');
-    await press('Save');
+    await fillField('Web address', 'two words');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Enter a web address/);
   });
 
   test('refuses an empty address while kiosk mode is on', async () => {
-    const { fill, press } = await openPage('Start page', {
+    const { fillField, pressControl } = await openPage('Start page', {
       pin: '2468',
       configuration: { profile: { startUrl: 'wms.example.test', kioskEnabled: true } },
       prepareRuntime: (runtime) => runtime.kiosk.pauseKiosk('2468'),
     });
 
-    await fill('Web address', '');
-    await press('Save');
+    await fillField('Web address', '');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Kiosk mode needs a start page/);
   });
 
   test('takes the address of the open page', async () => {
-    const { press, getState } = await openPage('Start page', {
+    const { pressControl, getState } = await openPage('Start page', {
       prepareRuntime: (runtime) => runtime.browser.openUrl('https://wms.example.test/ship'),
     });
 
-    await press('Use the open page');
-    await press('Save');
+    await pressControl('Use the open page');
+    await pressControl('Save');
 
     expect(getState().profile.startUrl).toBe('https://wms.example.test/ship');
   });
 
   test('asks before Back discards an edit', async () => {
-    const { fill, press, answerDialog } = await openPage('Start page');
-    await fill('Web address', 'wms.example.test');
+    const { fillField, pressControl, answerDialog } = await openPage('Start page');
+    await fillField('Web address', 'wms.example.test');
 
-    await press('Back');
+    await pressControl('Back');
     await answerDialog('Keep editing');
 
     expect(screen.getByLabelText('Web address')).toHaveDisplayValue('wms.example.test');
   });
 
   test('keeps the edit after a failed save', async () => {
-    const { fill, press, answerDialog, runtime } = await openPage('Start page');
+    const { fillField, pressControl, answerDialog, runtime } = await openPage('Start page');
     jest.spyOn(runtime.configuration, 'updateProfile').mockRejectedValue(new Error('disk full'));
-    await fill('Web address', 'wms.example.test');
+    await fillField('Web address', 'wms.example.test');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await answerDialog('OK')).toMatchObject({ title: 'Couldn’t save' });
     expect(screen.getByLabelText('Web address')).toHaveDisplayValue('wms.example.test');
@@ -92,20 +90,20 @@ describe('Duplicate filter', () => {
   const WINDOW_FILTER = { configuration: { profile: { dedupMode: 'window' } } };
 
   test('saves a time window', async () => {
-    const { fill, press, getState } = await openPage('Duplicate filter');
+    const { fillField, pressControl, getState } = await openPage('Duplicate filter');
 
-    await press('For a set time', 'radio');
-    await fill('Time in seconds', '30');
-    await press('Save');
+    await pressControl('For a set time', 'radio');
+    await fillField('Time in seconds', '30');
+    await pressControl('Save');
 
     expect(getState().profile).toMatchObject({ dedupMode: 'window', dedupSeconds: 30 });
   });
 
   test('shows an error under a time that is out of range', async () => {
-    const { fill, press } = await openPage('Duplicate filter', WINDOW_FILTER);
+    const { fillField, pressControl } = await openPage('Duplicate filter', WINDOW_FILTER);
 
-    await fill('Time in seconds', '601');
-    await press('Save');
+    await fillField('Time in seconds', '601');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Enter a whole number from 1 to 600 seconds.',
@@ -113,20 +111,20 @@ describe('Duplicate filter', () => {
   });
 
   test('saves another mode although the hidden time was invalid', async () => {
-    const { fill, press, getState } = await openPage('Duplicate filter', WINDOW_FILTER);
-    await fill('Time in seconds', '');
+    const { fillField, pressControl, getState } = await openPage('Duplicate filter', WINDOW_FILTER);
+    await fillField('Time in seconds', '');
 
-    await press('For the session', 'radio');
-    await press('Save');
+    await pressControl('For the session', 'radio');
+    await pressControl('Save');
 
     expect(getState().profile).toMatchObject({ dedupMode: 'session', dedupSeconds: 5 });
   });
 
   test('clears the remembered scans and says so', async () => {
-    const { press, runtime } = await openPage('Duplicate filter', WINDOW_FILTER);
+    const { pressControl, runtime } = await openPage('Duplicate filter', WINDOW_FILTER);
     const clearDuplicateMemory = jest.spyOn(runtime.scanning, 'clearDuplicateMemory');
 
-    await press('Clear remembered scans');
+    await pressControl('Clear remembered scans');
 
     expect(clearDuplicateMemory).toHaveBeenCalledTimes(1);
     expect(screen.getByText('Memory cleared')).toBeOnTheScreen();
@@ -137,45 +135,45 @@ describe('Measurement', () => {
   const STEP_LABEL = /^Round to the nearest/;
 
   test('updates the example before Save', async () => {
-    const { press } = await openPage('Measurement');
+    const { pressControl } = await openPage('Measurement');
 
-    await press('Inches', 'radio');
-    await press('1/8 in', 'radio');
+    await pressControl('Inches', 'radio');
+    await pressControl('1/8 in', 'radio');
 
     expect(screen.getByText('96 3/8')).toBeOnTheScreen();
   });
 
   test('saves a step as typed', async () => {
-    const { fill, press, getState } = await openPage('Measurement');
+    const { fillField, pressControl, getState } = await openPage('Measurement');
 
-    await fill(STEP_LABEL, ' 0,005 ');
-    await press('Save');
+    await fillField(STEP_LABEL, ' 0,005 ');
+    await pressControl('Save');
 
     expect(getState().measurement).toEqual({ unit: 'm', step: '0,005' });
   });
 
   test('replaces a common step with one that suits the new unit', async () => {
-    const { press } = await openPage('Measurement');
+    const { pressControl } = await openPage('Measurement');
 
-    await press('Inches', 'radio');
+    await pressControl('Inches', 'radio');
 
     expect(screen.getByLabelText(STEP_LABEL)).toHaveDisplayValue('1/16');
   });
 
   test('keeps a typed step when the unit changes', async () => {
-    const { fill, press } = await openPage('Measurement');
-    await fill(STEP_LABEL, '1/32');
+    const { fillField, pressControl } = await openPage('Measurement');
+    await fillField(STEP_LABEL, '1/32');
 
-    await press('Inches', 'radio');
+    await pressControl('Inches', 'radio');
 
     expect(screen.getByLabelText(STEP_LABEL)).toHaveDisplayValue('1/32');
   });
 
   test('shows an error under a step of zero', async () => {
-    const { fill, press } = await openPage('Measurement');
+    const { fillField, pressControl } = await openPage('Measurement');
 
-    await fill(STEP_LABEL, '0');
-    await press('Save');
+    await fillField(STEP_LABEL, '0');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Enter a step above 0/);
   });

@@ -1,5 +1,5 @@
 import { systemClock } from '../../../src/core/common/Clock';
-import { useBrowser } from '../../support/browser';
+import { useBrowser } from '../../support/browser/useBrowser';
 
 const { openScanPage } = useBrowser();
 
@@ -79,4 +79,16 @@ test('acceptance check 6: a regex rejects a value', async () => {
   await expectLog('status', ['error']);
   await expectLog('errorText', ['Value rejected by rule']);
   await expectValue('#sku', '');
+});
+
+test('acceptance check 9: distance rounding posts 3.2004 m as 126 in', async () => {
+  const { sendLines, expectValue } = await openScanPage({
+    rules: [{ selector: '#sku' }],
+    device: { parser: 'distance' },
+    measurement: { unit: 'in', step: '1/8' },
+  });
+
+  sendLines('{ "distance_m": 3.2004 }');
+
+  await expectValue('#sku', '126');
 });

@@ -1,8 +1,8 @@
 import type { ChildProcess } from 'node:child_process';
 import { openPreview } from '../../../dev/screenshots/openPreview';
 import { startPreviewServer } from '../../../dev/startPreviewServer';
+import { launchChromium } from '../../support/browser/launchChromium';
 import { findFreePort } from '../../support/findFreePort';
-import { launchChromium } from '../../support/launchChromium';
 
 declare global {
   var previewServer: ChildProcess;

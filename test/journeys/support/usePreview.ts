@@ -2,7 +2,7 @@ import type { Browser } from 'playwright-core';
 import type { Scenario } from '../../../dev/Scenario';
 import { openPreview, type SizeName } from '../../../dev/screenshots/openPreview';
 import { PreviewDriver } from '../../../dev/screenshots/PreviewDriver';
-import { launchChromium } from '../../support/launchChromium';
+import { launchChromium } from '../../support/browser/launchChromium';
 
 const JOURNEY_TIMEOUT_MS = 180_000;
 

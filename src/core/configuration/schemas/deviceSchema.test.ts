@@ -1,4 +1,4 @@
-import { listSchemaErrors } from '../../../../test/support/listSchemaErrors';
+import { listSchemaErrors } from '../../../../test/support/configuration/listSchemaErrors';
 import { deviceSchema } from './deviceSchema';
 
 const adapter = { id: 'a', name: 'Scale', kind: 'wifiSerial', host: '10.0.4.21', port: 4001 };

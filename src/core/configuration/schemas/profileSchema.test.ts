@@ -1,4 +1,4 @@
-import { listSchemaErrors } from '../../../../test/support/listSchemaErrors';
+import { listSchemaErrors } from '../../../../test/support/configuration/listSchemaErrors';
 import { profileSchema } from './profileSchema';
 
 const listErrors = (input) => listSchemaErrors(profileSchema, input);

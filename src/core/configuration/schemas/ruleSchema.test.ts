@@ -1,4 +1,4 @@
-import { listSchemaErrors } from '../../../../test/support/listSchemaErrors';
+import { listSchemaErrors } from '../../../../test/support/configuration/listSchemaErrors';
 import { ruleSchema } from './ruleSchema';
 
 const minimalRule = { id: 'rule', name: 'SKU', urlPattern: '*', selector: '#sku' };

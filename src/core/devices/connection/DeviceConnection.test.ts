@@ -1,10 +1,10 @@
 import { FAKE_BLE_IDS } from '../../../../dev/fakes/devices/fakeBleReaders';
 import {
   createTestDeviceManager,
-  encodeText,
   READER_ID,
   TCP_READER,
-} from '../../../../test/support/createTestDeviceManager';
+} from '../../../../test/support/devices/createTestDeviceManager';
+import { encodeText } from '../../../../test/support/encodeText';
 
 const startManagerWithFault = (fault, fields) =>
   createTestDeviceManager(

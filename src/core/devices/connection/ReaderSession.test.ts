@@ -1,9 +1,9 @@
 import {
   createTestDeviceManager,
-  encodeText,
   READER_ID,
   TCP_READER,
-} from '../../../../test/support/createTestDeviceManager';
+} from '../../../../test/support/devices/createTestDeviceManager';
+import { encodeText } from '../../../../test/support/encodeText';
 
 /** Connects a TCP reader and collects what the app writes to it as text. */
 async function connectReader(fields) {

@@ -1,6 +1,6 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import * as fc from 'fast-check';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 import { formatHex } from '../bytes';
 import { decodeNdefMessage, encodeNdefMessage } from './ndefMessage';
 import { decodeTextPayload, decodeUriPayload, encodeUriPayload } from './ndefPayloads';

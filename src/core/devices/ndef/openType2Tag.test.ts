@@ -1,5 +1,5 @@
 import { createType2Tag } from '../../../../dev/fakes/devices/FakePn532';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 import { formatHex } from '../bytes';
 import { openType2Tag } from './openType2Tag';
 

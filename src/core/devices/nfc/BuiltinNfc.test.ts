@@ -1,7 +1,7 @@
 import {
   createTestDeviceManager,
   READER_ID,
-} from '../../../../test/support/createTestDeviceManager';
+} from '../../../../test/support/devices/createTestDeviceManager';
 import { encodeNdefMessage } from '../ndef/ndefMessage';
 
 const BIN_RECORD = { kind: 'text', payload: 'BIN-42' };

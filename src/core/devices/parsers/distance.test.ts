@@ -1,5 +1,9 @@
-import { createTestDecoder, decodeLine, ERROR } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import {
+  createTestDecoder,
+  decodeLine,
+  ERROR,
+} from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 
 test.each(listReaderVectors('mileseey'))('parses $id', ({ inputText, expected }) => {
   expect(decodeLine({ parser: 'distance' }, inputText)).toEqual([String(expected.meters)]);

@@ -1,5 +1,5 @@
-import { decodeLine, ERROR } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { decodeLine, ERROR } from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 
 /** The element strings of the vectors whose source gives only a tag URI. */
 const ELEMENT_STRINGS = {

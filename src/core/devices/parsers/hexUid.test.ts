@@ -1,5 +1,5 @@
-import { decodeLine, ERROR } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { decodeLine, ERROR } from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 
 test.each(listReaderVectors('uid'))('keeps the byte order of $id', ({ inputHex, expected }) => {
   expect(decodeLine({ parser: 'hexUid' }, inputHex.toLowerCase())).toEqual([expected.hex]);

@@ -1,5 +1,9 @@
-import { createTestDecoder, decodeLine, ERROR } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import {
+  createTestDecoder,
+  decodeLine,
+  ERROR,
+} from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 import { IDLE_TIMEOUT_MS } from '../protocols/idleTimeout';
 
 describe.each(listReaderVectors('ndef-message'))('$id', ({ inputHex, expected }) => {

@@ -1,5 +1,5 @@
-import { decodeLine, ERROR } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { decodeLine, ERROR } from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 
 test.each(listReaderVectors('sylvac-text', 'mitutoyo'))('parses $id', ({ inputText, expected }) => {
   expect(decodeLine({ parser: 'number' }, inputText)).toEqual([expected.value]);

@@ -1,4 +1,4 @@
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 import { parseScaleLine } from './parseScaleLine';
 
 const vectors = listReaderVectors('mt-sics', 'aandd', 'cas', 'ohaus', 'sartorius-sbi');

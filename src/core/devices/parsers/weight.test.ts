@@ -1,4 +1,4 @@
-import { createTestDecoder, ERROR } from '../../../../test/support/createTestDecoder';
+import { createTestDecoder, ERROR } from '../../../../test/support/devices/createTestDecoder';
 
 const formatStable = (weight: string, unit = 'kg') => `ST,GS,+  ${weight}${unit}`;
 const formatUnstable = (weight: string) => `US,GS,+  ${weight}kg`;

@@ -1,5 +1,5 @@
-import { decodeLine, ERROR } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { decodeLine, ERROR } from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 
 const FORMATS = ['h10301', 'h10306', 'corporate1000', 'h10302', 'h10304'] as const;
 

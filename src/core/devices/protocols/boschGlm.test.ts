@@ -1,5 +1,5 @@
-import { createTestDecoder, ERROR } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { createTestDecoder, ERROR } from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 import { INCOMPLETE_FRAME_TIMEOUT_MS } from './support/BinaryFramer';
 
 const GLM = { protocol: 'boschGlm', parser: 'distance' } as const;

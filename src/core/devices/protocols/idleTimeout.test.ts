@@ -1,4 +1,4 @@
-import { createTestDecoder } from '../../../../test/support/createTestDecoder';
+import { createTestDecoder } from '../../../../test/support/devices/createTestDecoder';
 import { IDLE_TIMEOUT_MS, MAX_CHUNK_INTERVAL_MS } from './idleTimeout';
 
 test('joins chunks until the device pauses', () => {

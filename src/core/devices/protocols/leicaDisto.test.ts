@@ -1,5 +1,5 @@
-import { createTestDecoder, ERROR } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { createTestDecoder, ERROR } from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 
 const DISTO = { protocol: 'leicaDisto', parser: 'distance' } as const;
 

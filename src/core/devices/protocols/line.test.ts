@@ -1,5 +1,5 @@
-import { createTestDecoder, ERROR } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { createTestDecoder, ERROR } from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 import { MAX_FRAME_BYTES } from '../frameLimits';
 
 test('ends a line at CR, LF or CRLF and ignores empty lines', () => {

@@ -1,7 +1,7 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { createType2Tag, FakePn532 } from '../../../../dev/fakes/devices/FakePn532';
-import { createTestDecoder, ERROR } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { createTestDecoder, ERROR } from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 import { formatHex } from '../bytes';
 import { encodePn532Frame, PN532_RESPONSE_TIMEOUT_MS } from './support/Pn532Link';
 

@@ -1,5 +1,5 @@
-import { createTestDecoder } from '../../../../test/support/createTestDecoder';
-import { listReaderVectors } from '../../../../test/support/listReaderVectors';
+import { createTestDecoder } from '../../../../test/support/devices/createTestDecoder';
+import { listReaderVectors } from '../../../../test/support/devices/listReaderVectors';
 import { SILENT_READER_TIMEOUT_MS } from './support/Inventory';
 import { TSL_POLL_DELAY_MS } from './tslAscii';
 

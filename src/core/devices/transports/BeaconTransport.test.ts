@@ -2,7 +2,7 @@ import { createEddystoneAdvertisement } from '../../../../dev/fakes/devices/fake
 import {
   createTestDeviceManager,
   READER_ID,
-} from '../../../../test/support/createTestDeviceManager';
+} from '../../../../test/support/devices/createTestDeviceManager';
 import { BEACON_EXIT_TIMEOUT_MS } from '../beacons/BeaconRangeTracker';
 import { SCAN_RESTART_INTERVAL_MS } from '../bluetooth/SharedBleScan';
 

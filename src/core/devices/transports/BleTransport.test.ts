@@ -2,9 +2,9 @@ import { hexToBytes } from '@noble/hashes/utils.js';
 import { FAKE_BLE_IDS } from '../../../../dev/fakes/devices/fakeBleReaders';
 import {
   createTestDeviceManager,
-  encodeText,
   TCP_READER,
-} from '../../../../test/support/createTestDeviceManager';
+} from '../../../../test/support/devices/createTestDeviceManager';
+import { encodeText } from '../../../../test/support/encodeText';
 
 const connectReader = (bleId, arrange) =>
   createTestDeviceManager({ kind: 'ble', bleId }, { arrange });

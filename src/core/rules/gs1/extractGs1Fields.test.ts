@@ -1,4 +1,4 @@
-import { createRule } from '../../../../test/support/createRule';
+import { createRule } from '../../../../test/support/configuration/createRule';
 import { extractGs1Fields } from './extractGs1Fields';
 
 const GTIN = '(01)09506000134352';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEMO_DEVICES } from '../../../../dev/demoConfiguration';
 import { createEddystoneAdvertisement } from '../../../../dev/fakes/devices/fakeAdvertisements';
 import { FAKE_CLASSIC_ID } from '../../../../dev/fakes/devices/FakeClassicBluetooth';
-import { createTestServices, renderApp } from '../../../../test/support/renderApp';
+import { createTestServices, renderApp } from '../../../../test/support/screens/renderApp';
 import { DISCOVERY_DURATION_MS } from '../../../core/devices/DeviceDiscovery';
 
 async function openAddDevice(options = {}) {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEMO_DEVICES } from '../../../../dev/demoConfiguration';
 import { FAKE_BLE_IDS } from '../../../../dev/fakes/devices/fakeBleReaders';
-import { renderDeviceDetail } from '../../../../test/support/renderDeviceDetail';
+import { renderDeviceDetail } from '../../../../test/support/screens/renderDeviceDetail';
 import { formatHex } from '../../../core/devices/bytes';
 
 const { scanner, scale, uhfReader } = DEMO_DEVICES;
@@ -39,13 +39,35 @@ test('a meter protocol selects the distance parser', async () => {
   expect(app.getDevice()).toMatchObject({ protocol: 'boschGlm', parser: 'distance' });
 });
 
-test('changing the type to Wi-Fi asks for the address', async () => {
-  const app = await renderDeviceDetail(scanner);
-  await app.pressControl('Advanced');
-  await app.pressControl('Wi-Fi serial', 'radio');
-  await fireEvent.changeText(screen.getByLabelText('Host'), 'adapter.local:4001');
-  await app.pressControl('Save');
-  expect(app.getDevice()).toMatchObject({ kind: 'wifiSerial', port: 4001, bleId: null });
+describe('Type', () => {
+  async function chooseType(label: string) {
+    const app = await renderDeviceDetail(scanner);
+    await app.pressControl('Advanced');
+    await app.pressControl(label, 'radio');
+    return app;
+  }
+
+  test('asks for the address of a Wi-Fi adapter', async () => {
+    const app = await chooseType('Wi-Fi serial');
+    await app.answerDialog('Change type');
+    await fireEvent.changeText(screen.getByLabelText('Host'), 'adapter.local:4001');
+    await app.pressControl('Save');
+    expect(app.getDevice()).toMatchObject({ kind: 'wifiSerial', port: 4001, bleId: null });
+  });
+
+  test.each([
+    ['Change type', { kind: 'bluetoothClassic', bleId: null }],
+    ['Cancel', { kind: 'ble', bleId: scanner.bleId }],
+  ])('removes the pairing only on confirmation: %s', async (answer, expectedFields) => {
+    const app = await chooseType('Paired Bluetooth');
+    await app.answerDialog(answer);
+    expect(app.getDevice()).toMatchObject(expectedFields);
+  });
+
+  test('keeps the pairing between the BLE types without a question', async () => {
+    const app = await chooseType('Bluetooth meter');
+    expect(app.getDevice()).toMatchObject({ kind: 'distanceMeter', bleId: scanner.bleId });
+  });
 });
 
 test('pairs an imported device through Choose reader', async () => {

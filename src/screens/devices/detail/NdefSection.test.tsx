@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEMO_DEVICES, DEMO_SCALE_PORT } from '../../../../dev/demoConfiguration';
 import { createType2Tag, FakePn532 } from '../../../../dev/fakes/devices/FakePn532';
-import { createTestServices } from '../../../../test/support/renderApp';
-import { renderDeviceDetail } from '../../../../test/support/renderDeviceDetail';
+import { createTestServices } from '../../../../test/support/screens/renderApp';
+import { renderDeviceDetail } from '../../../../test/support/screens/renderDeviceDetail';
 
 async function openBuiltinNfc() {
   const app = await renderDeviceDetail(DEMO_DEVICES.nfc);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEMO_DEVICES } from '../../../../dev/demoConfiguration';
-import { renderDeviceDetail } from '../../../../test/support/renderDeviceDetail';
+import { renderDeviceDetail } from '../../../../test/support/screens/renderDeviceDetail';
 import { TEST_READ_TIMEOUT_MS } from '../../../core/devices/TestRead';
 
 const { scanner, scale } = DEMO_DEVICES;

@@ -1,6 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { DEMO_DEVICES } from '../../../../dev/demoConfiguration';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderApp } from '../../../../test/support/screens/renderApp';
 
 const { scanner, scale, uhfReader } = DEMO_DEVICES;
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { connectScriptedPage } from '../../../../test/support/connectScriptedPage';
-import { renderApp } from '../../../../test/support/renderApp';
+import { connectScriptedPage } from '../../../../test/support/core/connectScriptedPage';
+import { renderApp } from '../../../../test/support/screens/renderApp';
 
 const PAGE_URL = 'https://wms.example.test/receiving?dock=3';
-const sku = { id: 'sku', name: 'SKU', urlPattern: '*/receiving*', selector: '#sku' };
-const pickedField = { selector: '#qty', label: 'Quantity', quality: 'stable' };
+const SKU_RULE = { id: 'sku', name: 'SKU', urlPattern: '*/receiving*', selector: '#sku' };
+const PICKED_FIELD = { selector: '#qty', label: 'Quantity', quality: 'stable' };
 
 /** Opens the editor of `rule`, or of a new rule, on a page that gives every selector one status. */
 async function openEditor({
@@ -32,16 +32,11 @@ async function openEditor({
   const page = hasPage ? connectScriptedPage(app.runtime, PAGE_URL, createReply) : null;
   await app.advanceByMs(0);
 
-  async function press(name, role = 'button') {
-    await app.user.press(screen.getByRole(role, { name }));
-    await app.advanceByMs(0);
-  }
-  await press(rule ? /^SKU, / : 'New rule');
+  await app.pressControl(rule ? /^SKU, / : 'New rule');
   return {
     ...app,
     page,
-    press,
-    fill: (label, text) => fireEvent.changeText(screen.getByLabelText(label), text),
+    fillField: (label, text) => fireEvent.changeText(screen.getByLabelText(label), text),
     listRules: () => app.runtime.configuration.store.getState().rules,
   };
 }
@@ -50,10 +45,10 @@ describe('Pick on page', () => {
   test('creates a rule for the open page without typing', async () => {
     const editor = await openEditor();
 
-    await editor.press('Pick on page: Send to field');
-    await act(() => editor.page.send({ type: 'fieldPicked', field: pickedField }));
-    await editor.press('Use this field');
-    await editor.press('Save');
+    await editor.pressControl('Pick on page: Send to field');
+    await act(() => editor.page.send({ type: 'fieldPicked', field: PICKED_FIELD }));
+    await editor.pressControl('Use this field');
+    await editor.pressControl('Save');
 
     expect(editor.listRules()).toMatchObject([
       { name: 'Quantity', urlPattern: 'wms.example.test/receiving*', selector: '#qty' },
@@ -61,21 +56,21 @@ describe('Pick on page', () => {
   });
 
   test('keeps the name of an existing rule', async () => {
-    const editor = await openEditor({ rule: sku });
+    const editor = await openEditor({ rule: SKU_RULE });
 
-    await editor.press('Pick on page: Send to field');
-    await act(() => editor.page.send({ type: 'fieldPicked', field: pickedField }));
-    await editor.press('Use this field');
+    await editor.pressControl('Pick on page: Send to field');
+    await act(() => editor.page.send({ type: 'fieldPicked', field: PICKED_FIELD }));
+    await editor.pressControl('Use this field');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('SKU');
   });
 
   test('changes nothing when cancelled', async () => {
-    const editor = await openEditor({ rule: sku });
+    const editor = await openEditor({ rule: SKU_RULE });
 
-    await editor.press('Pick on page: Send to field');
-    await act(() => editor.page.send({ type: 'fieldPicked', field: pickedField }));
-    await editor.press('Cancel picking');
+    await editor.pressControl('Pick on page: Send to field');
+    await act(() => editor.page.send({ type: 'fieldPicked', field: PICKED_FIELD }));
+    await editor.pressControl('Cancel picking');
 
     expect(screen.getByLabelText('Send to field')).toHaveDisplayValue('#sku');
   });
@@ -83,7 +78,7 @@ describe('Pick on page', () => {
   test('explains a tap on a cross-origin frame', async () => {
     const editor = await openEditor();
 
-    await editor.press('Pick on page: Send to field');
+    await editor.pressControl('Pick on page: Send to field');
     await act(() => editor.page.send({ type: 'blockedFrameTapped' }));
 
     expect(screen.getByText('This form is in a blocked frame')).toBeOnTheScreen();
@@ -93,7 +88,7 @@ describe('Pick on page', () => {
   test('offers the Browser when no page is open', async () => {
     const editor = await openEditor({ hasPage: false });
 
-    await editor.press('Pick on page: Send to field');
+    await editor.pressControl('Pick on page: Send to field');
 
     expect(await editor.answerDialog('Open Browser')).toMatchObject({ title: 'No page open' });
   });
@@ -102,9 +97,9 @@ describe('Pick on page', () => {
 describe('Save', () => {
   test('shows each validation error and stores nothing', async () => {
     const editor = await openEditor({ hasPage: false });
-    await editor.fill('Value pattern', '(a)\\1');
+    await editor.fillField('Value pattern', '(a)\\1');
 
-    await editor.press('Save');
+    await editor.pressControl('Save');
 
     expect(screen.getByText(/^Enter a URL pattern/)).toBeOnTheScreen();
     expect(screen.getByText(/^Pick a field or enter/)).toBeOnTheScreen();
@@ -114,9 +109,9 @@ describe('Save', () => {
 
   test('refuses a selector that only the page finds invalid', async () => {
     const editor = await openEditor({ selectorStatus: 'invalid' });
-    await editor.fill('Send to field', '#123');
+    await editor.fillField('Send to field', '#123');
 
-    await editor.press('Save');
+    await editor.pressControl('Save');
 
     expect(screen.getByText('This isn’t a valid CSS selector.')).toBeOnTheScreen();
     expect(editor.listRules()).toEqual([]);
@@ -124,54 +119,56 @@ describe('Save', () => {
 
   test('asks before storing a selector that the page does not have', async () => {
     const editor = await openEditor({ selectorStatus: 'missing' });
-    await editor.fill('Send to field', '#late');
+    await editor.fillField('Send to field', '#late');
 
-    await editor.press('Save');
+    await editor.pressControl('Save');
     await editor.answerDialog('Save anyway');
 
     expect(editor.listRules()).toMatchObject([{ selector: '#late' }]);
   });
 
   test('drops an invalid next field that is no longer shown', async () => {
-    const editor = await openEditor({ rule: { ...sku, afterAction: 'tab' } });
-    await editor.fill('Next scan goes to', '#qty[');
+    const editor = await openEditor({ rule: { ...SKU_RULE, afterAction: 'tab' } });
+    await editor.fillField('Next scan goes to', '#qty[');
 
-    await editor.press('Enter', 'radio');
-    await editor.press('Save');
+    await editor.pressControl('Enter', 'radio');
+    await editor.pressControl('Save');
 
     expect(editor.listRules()).toMatchObject([{ afterAction: 'enter', nextSelector: null }]);
   });
 
   test('stores the advanced options', async () => {
-    const editor = await openEditor({ rule: sku });
+    const editor = await openEditor({ rule: SKU_RULE });
 
-    await editor.press('Advanced');
-    await editor.press(/^Send as/);
-    await editor.press('Keystrokes', 'radio');
-    await editor.fill(/^Wait before/, '600');
-    await editor.press('Save');
+    await editor.pressControl('Advanced');
+    await editor.pressControl(/^Send as/);
+    await editor.pressControl('Keystrokes', 'radio');
+    await editor.fillField(/^Wait before/, '600');
+    await editor.pressControl('Save');
 
     expect(editor.listRules()).toMatchObject([{ inputMode: 'keystrokes', actionDelayMs: 600 }]);
   });
 
   test('stores a GS1 field that was chosen by name', async () => {
-    const editor = await openEditor({ rule: sku });
+    const editor = await openEditor({ rule: SKU_RULE });
 
-    await editor.press('Advanced');
-    await editor.press('Add GS1 field');
-    await editor.press('Expiry date', 'radio');
-    await editor.fill('Expiry date field', '#expiry');
-    await editor.press('Save');
+    await editor.pressControl('Advanced');
+    await editor.pressControl('Add GS1 field');
+    await editor.pressControl('Expiry date', 'radio');
+    await editor.fillField('Expiry date field', '#expiry');
+    await editor.pressControl('Save');
 
     expect(editor.listRules()[0].gs1Targets).toEqual([{ ai: '17', selector: '#expiry' }]);
   });
 
   test('enables a rule whose forgotten device is replaced', async () => {
-    const editor = await openEditor({ rule: { ...sku, sourceDeviceId: 'gone', enabled: false } });
+    const editor = await openEditor({
+      rule: { ...SKU_RULE, sourceDeviceId: 'gone', enabled: false },
+    });
 
-    await editor.press(/^From device/);
-    await editor.press('Any device', 'radio');
-    await editor.press('Save');
+    await editor.pressControl(/^From device/);
+    await editor.pressControl('Any device', 'radio');
+    await editor.pressControl('Save');
 
     expect(editor.listRules()).toMatchObject([{ sourceDeviceId: null, enabled: true }]);
   });
@@ -183,30 +180,34 @@ describe('Test', () => {
     ['No target field', { outcome: 'noField' }],
     ['No page open', { hasPage: false }],
   ])('shows the extracted value with "%s"', async (title, options) => {
-    const rule = { ...sku, valueRegex: '^Q(\\d+)$', captureGroup: 1 };
+    const rule = { ...SKU_RULE, valueRegex: '^Q(\\d+)$', captureGroup: 1 };
     const editor = await openEditor({ rule, ...options });
-    await editor.fill('Sample value', 'Q24');
+    await editor.fillField('Sample value', 'Q24');
 
-    await editor.press('Test');
+    await editor.pressControl('Test');
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
     expect(screen.getByText('24')).toBeOnTheScreen();
   });
 
   test('marks the selector that the page does not have', async () => {
-    const editor = await openEditor({ rule: sku, outcome: 'noField', selectorStatus: 'missing' });
-    await editor.fill('Sample value', 'ABC');
+    const editor = await openEditor({
+      rule: SKU_RULE,
+      outcome: 'noField',
+      selectorStatus: 'missing',
+    });
+    await editor.fillField('Sample value', 'ABC');
 
-    await editor.press('Test');
+    await editor.pressControl('Test');
 
     expect(await screen.findByText('not found')).toBeOnTheScreen();
   });
 
   test('sends nothing to the page for a rejected sample', async () => {
-    const editor = await openEditor({ rule: { ...sku, valueRegex: '^\\d{8}$' } });
-    await editor.fill('Sample value', 'ABC');
+    const editor = await openEditor({ rule: { ...SKU_RULE, valueRegex: '^\\d{8}$' } });
+    await editor.fillField('Sample value', 'ABC');
 
-    await editor.press('Test');
+    await editor.pressControl('Test');
 
     expect(screen.getByText('Value rejected by rule')).toBeOnTheScreen();
     expect(editor.page.commands.map(({ type }) => type)).not.toContain('deliver');
@@ -214,11 +215,11 @@ describe('Test', () => {
 
   test('says that a sample goes to the next rule when other values are passed on', async () => {
     const editor = await openEditor({
-      rule: { ...sku, valueRegex: '^BIN-', onMismatch: 'nextRule' },
+      rule: { ...SKU_RULE, valueRegex: '^BIN-', onMismatch: 'nextRule' },
     });
-    await editor.fill('Sample value', 'ABC');
+    await editor.fillField('Sample value', 'ABC');
 
-    await editor.press('Test');
+    await editor.pressControl('Test');
 
     expect(screen.getByText('Goes to the next rule')).toBeOnTheScreen();
   });
@@ -228,26 +229,26 @@ test('tells whether the URL pattern matches the open page', async () => {
   const editor = await openEditor();
   expect(screen.getByText('Matches the open page')).toBeOnTheScreen();
 
-  await editor.fill('On pages matching', '*/shipping*');
+  await editor.fillField('On pages matching', '*/shipping*');
 
   expect(screen.getByText('Doesn’t match the open page')).toBeOnTheScreen();
 });
 
 test('keeps the edits if the user declines to discard them', async () => {
-  const editor = await openEditor({ rule: sku });
-  await editor.fill('Name', 'Item');
+  const editor = await openEditor({ rule: SKU_RULE });
+  await editor.fillField('Name', 'Item');
 
-  await editor.press('Back');
+  await editor.pressControl('Back');
   await editor.answerDialog('Keep editing');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Item');
 });
 
 test('returns to the list after deleting a rule with unsaved edits', async () => {
-  const editor = await openEditor({ rule: sku });
-  await editor.fill('Name', 'Item');
+  const editor = await openEditor({ rule: SKU_RULE });
+  await editor.fillField('Name', 'Item');
 
-  await editor.press('Delete rule');
+  await editor.pressControl('Delete rule');
   await editor.answerDialog('Delete');
 
   expect(await screen.findByText(/^No rules yet/)).toBeOnTheScreen();

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderApp } from '../../../../test/support/screens/renderApp';
 
-const bin = { id: 'bin', name: 'Bin', urlPattern: '*/putaway*', selector: '#bin' };
-const sku = { id: 'sku', name: 'SKU', urlPattern: '*/receiving*', selector: '#sku' };
-const catchAll = { id: 'all', name: 'Search', urlPattern: '*', selector: '#search' };
+const BIN_RULE = { id: 'bin', name: 'Bin', urlPattern: '*/putaway*', selector: '#bin' };
+const SKU_RULE = { id: 'sku', name: 'SKU', urlPattern: '*/receiving*', selector: '#sku' };
+const CATCH_ALL_RULE = { id: 'all', name: 'Search', urlPattern: '*', selector: '#search' };
 
 async function renderRules(rules, options = {}) {
   const app = await renderApp({ tab: 'Rules', configuration: { rules }, ...options });
@@ -23,13 +23,13 @@ test('explains where scans go without rules', async () => {
 });
 
 test('repeats a heading when another pattern comes between its rules', async () => {
-  await renderRules([sku, bin, { ...sku, id: 'lot', name: 'Lot' }]);
+  await renderRules([SKU_RULE, BIN_RULE, { ...SKU_RULE, id: 'lot', name: 'Lot' }]);
 
   expect(screen.getAllByText('*/receiving*')).toHaveLength(2);
 });
 
 test('switches a rule off', async () => {
-  const app = await renderRules([sku]);
+  const app = await renderRules([SKU_RULE]);
 
   await app.user.press(screen.getByRole('switch', { name: 'SKU' }));
 
@@ -41,7 +41,7 @@ test.each([
   ['Bin', 'moveDown'],
   ['SKU', 'moveUp'],
 ])('reorders %s with the accessibility action %s', async (ruleName, actionName) => {
-  const app = await renderRules([bin, sku]);
+  const app = await renderRules([BIN_RULE, SKU_RULE]);
 
   await runRowAction(app, ruleName, actionName);
 
@@ -49,7 +49,7 @@ test.each([
 });
 
 test('deletes a rule with an accessibility action after a confirmation', async () => {
-  const app = await renderRules([bin, sku]);
+  const app = await renderRules([BIN_RULE, SKU_RULE]);
 
   await runRowAction(app, 'Bin', 'delete');
   await app.answerDialog('Delete');
@@ -58,24 +58,23 @@ test('deletes a rule with an accessibility action after a confirmation', async (
 });
 
 test('moves a hidden rule above the rule that hides it', async () => {
-  const app = await renderRules([bin, catchAll, sku]);
+  const app = await renderRules([BIN_RULE, CATCH_ALL_RULE, SKU_RULE]);
 
-  await app.user.press(screen.getByRole('button', { name: 'Move SKU above Search' }));
-  await app.advanceByMs(0);
+  await app.pressControl('Move SKU above Search');
 
   expect(app.listRules().map(({ id }) => id)).toEqual(['bin', 'sku', 'all']);
   expect(screen.queryByText(/^Gets no scans/)).toBeNull();
 });
 
 test('keeps a rule with a forgotten device from being switched on', async () => {
-  await renderRules([{ ...sku, sourceDeviceId: 'forgotten', enabled: false }]);
+  await renderRules([{ ...SKU_RULE, sourceDeviceId: 'forgotten', enabled: false }]);
 
   expect(screen.getByText('Switched off because its device was forgotten.')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'SKU' })).toBeDisabled();
 });
 
 test('reports a change that storage refused', async () => {
-  const app = await renderRules([sku]);
+  const app = await renderRules([SKU_RULE]);
   await act(() => app.runtime.close());
 
   await app.user.press(screen.getByRole('switch', { name: 'SKU' }));
@@ -85,13 +84,12 @@ test('reports a change that storage refused', async () => {
 });
 
 test('keeps the edits of a rule that is switched off beside its editor', async () => {
-  const app = await renderRules([sku], { size: 'tablet' });
+  const app = await renderRules([SKU_RULE], { size: 'tablet' });
   await app.user.press(screen.getByRole('button', { name: /^SKU, / }));
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Item');
 
   await app.user.press(screen.getByRole('switch', { name: 'SKU' }));
-  await app.user.press(screen.getByRole('button', { name: 'Save' }));
-  await app.advanceByMs(0);
+  await app.pressControl('Save');
 
   expect(app.listRules()).toMatchObject([{ name: 'Item', enabled: false }]);
 });
