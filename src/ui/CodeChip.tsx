@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MonoValue } from './MonoValue';
 import { showControlCharacters } from './showControlCharacters';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -9,9 +10,7 @@ import { RADIUS, SPACING, type ColorName } from './tokens';
 export function CodeChip({ text, color }: { text: string; color?: ColorName }): ReactElement {
   return (
     <View style={useStyles().chip}>
-      <Text variant="monoCaption" color={color} numberOfLines={1} ellipsizeMode="middle">
-        {text}
-      </Text>
+      <MonoValue variant="monoCaption" color={color} value={text} />
     </View>
   );
 }

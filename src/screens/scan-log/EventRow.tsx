@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.card,
   },
   lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  columns: { flexDirection: 'row', gap: SPACING.md },
+  columns: { flexDirection: 'row', gap: SPACING.lg },
   stackedColumns: { flexDirection: 'column', gap: 0 },
   fill: { flex: 1 },
   statusColumn: { alignItems: 'flex-end', gap: 2, paddingTop: 2 },
