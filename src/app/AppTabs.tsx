@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import { BrowserTab } from '../screens/browser/BrowserTab';
 import { useRuntime } from '../screens/common/AppContext';
 import type { TabParamList } from '../screens/common/routes';
+import { useIsKioskLocked } from '../screens/common/useIsKioskLocked';
 import { DevicesTab } from '../screens/devices/DevicesTab';
 import { RulesTab } from '../screens/rules/RulesTab';
 import { SettingsTab } from '../screens/settings/SettingsTab';
@@ -21,10 +22,10 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function AppTabs(): ReactElement {
-  const { browser, inspector, kiosk } = useRuntime();
+  const { browser, inspector } = useRuntime();
   const colorScheme = useActiveColorScheme();
   const navigation = useNavigationContainerRef<TabParamList>();
-  const isLocked = useStore(kiosk.store, (state) => state.isLocked);
+  const isLocked = useIsKioskLocked();
   const isPicking = useStore(inspector.store, (state) => state.picking !== null);
 
   useEffect(

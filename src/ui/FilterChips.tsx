@@ -34,7 +34,6 @@ export function FilterChips<Value>({
             isLarge
             isSolid={option.value === value}
             label={option.label}
-            icon={option.icon}
             tone={option.value === value ? 'accent' : 'neutral'}
           />
         </Touchable>

@@ -6,9 +6,7 @@ type DetailRoute<ParamList> = {
 }[keyof ParamList];
 
 interface ListDetail<ParamList> {
-  /** Whether the list and the detail are side by side. */
-  isSplit: boolean;
-  /** The detail that the list opened, which the list highlights. It is `null` unless `isSplit`. */
+  /** The detail beside the list, which the list highlights. It is `null` in a narrow layout. */
   selectedRoute: DetailRoute<ParamList> | null;
   /** Replaces the open detail. A detail with unsaved edits can prevent this. */
   openDetail<Name extends keyof ParamList & string>(
@@ -20,7 +18,6 @@ interface ListDetail<ParamList> {
 }
 
 export const ListDetailContext = createContext<{
-  isSplit: boolean;
   selectedRoute: Route<string> | null;
   openDetail(name: string, params?: object): void;
 } | null>(null);

@@ -15,7 +15,6 @@ interface ListRowProps extends RowContentProps {
   trailing?: ReactNode;
   onPress?(): void;
   isSelected?: boolean;
-  isDisabled?: boolean;
 }
 
 export function ListRow({
@@ -24,7 +23,6 @@ export function ListRow({
   trailing,
   onPress,
   isSelected = false,
-  isDisabled = false,
   ...contentProps
 }: ListRowProps): ReactElement {
   const rowStyles = useRowStyles();
@@ -55,7 +53,6 @@ export function ListRow({
       role="button"
       aria-label={labelParts.join(', ')}
       aria-selected={isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[rowStyles.row, isSelected && rowStyles.selected]}
       pressedStyle={rowStyles.pressed}

@@ -1,11 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 import { useListDetail } from './ListDetailContext';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -96,15 +95,7 @@ export function DetailScreen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[styles.column, styles.header, hasBackButton && styles.headerWithBack]}>
-        {hasBackButton && (
-          <IconButton
-            icon={ChevronLeft}
-            iconSize={26}
-            color="accent"
-            label="Back"
-            onPress={navigation.goBack}
-          />
-        )}
+        {hasBackButton && <BackButton onPress={navigation.goBack} />}
         <Text
           role="heading"
           variant="title"

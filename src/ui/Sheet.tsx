@@ -1,4 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { BackButton } from './BackButton';
 import { IconButton } from './IconButton';
 import { SheetOverlayContext } from './SheetOverlayContext';
 import { Text } from './Text';
@@ -33,8 +33,6 @@ interface SheetProps {
   onBack?(): void;
   /** Fills the height, for content that grows while the sheet is open. */
   isTall?: boolean;
-  /** Set to `false` if `children` hold their own list. */
-  isScrollable?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -87,7 +85,6 @@ function SheetPanel({
   onClose,
   onBack,
   isTall = false,
-  isScrollable = true,
   footer,
   children,
 }: Omit<SheetProps, 'isVisible'>): ReactElement {
@@ -96,7 +93,7 @@ function SheetPanel({
   const isWide = useIsWideLayout();
   const bottomInset = isWide ? 0 : insets.bottom;
   // Without a footer, the content scrolls under the home indicator and its padding clears it.
-  const contentInset = isScrollable && !footer ? bottomInset : 0;
+  const contentInset = footer ? 0 : bottomInset;
 
   const dragOffset = useSharedValue(useReducedMotion() ? 0 : ENTRY_OFFSET);
   useEffect(() => dragOffset.set(withTiming(0, { duration: MOTION_DURATION_MS })), [dragOffset]);
@@ -124,15 +121,7 @@ function SheetPanel({
         <View collapsable={false}>
           {!isWide && <View style={styles.grabber} />}
           <View style={[styles.header, onBack && styles.headerWithBack]}>
-            {onBack && (
-              <IconButton
-                icon={ChevronLeft}
-                iconSize={26}
-                color="accent"
-                label="Back"
-                onPress={onBack}
-              />
-            )}
+            {onBack && <BackButton onPress={onBack} />}
             <Text
               role="heading"
               variant="title"
@@ -153,16 +142,12 @@ function SheetPanel({
           </View>
         </View>
       </GestureDetector>
-      {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + contentInset }]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        children
-      )}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + contentInset }]}
+      >
+        {children}
+      </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );

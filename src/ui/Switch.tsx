@@ -4,10 +4,9 @@ import { RowContent, useRowStyles, type RowContentProps } from './RowContent';
 import { useColors } from './theme';
 import { Touchable } from './Touchable';
 
-interface SwitchState {
+interface SwitchValueProps {
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
 /** A switch without visible text, for a row that is itself a button. */
@@ -16,7 +15,7 @@ export function Switch({
   value,
   onChange,
   isDisabled,
-}: SwitchState & { label: string }): ReactElement {
+}: SwitchValueProps & { label: string; isDisabled?: boolean }): ReactElement {
   return (
     <Touchable
       role="switch"
@@ -33,9 +32,8 @@ export function Switch({
 export function SwitchRow({
   value,
   onChange,
-  isDisabled,
   ...contentProps
-}: SwitchState & RowContentProps): ReactElement {
+}: SwitchValueProps & RowContentProps): ReactElement {
   const rowStyles = useRowStyles();
   const { title, subtitle } = contentProps;
   return (
@@ -44,7 +42,6 @@ export function SwitchRow({
       aria-label={title}
       accessibilityHint={typeof subtitle === 'string' ? subtitle : undefined}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
       style={rowStyles.row}
       pressedStyle={rowStyles.pressed}

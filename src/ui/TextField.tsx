@@ -66,7 +66,6 @@ export function TextField({
           style={[
             styles.input,
             { fontFamily, fontSize },
-            inputProps.multiline && styles.multiline,
             (isFocused || error !== undefined) && styles.emphasized,
             error !== undefined && styles.invalid,
           ]}
@@ -93,7 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     color: colors.text,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
   // The padding shrinks by the added border width, so the text does not move.
   emphasized: {
     borderWidth: 2,

@@ -82,7 +82,7 @@ function ListDetailLayout({ state, navigation, isSplit, list, stack }: LayoutPro
   }
 
   return (
-    <ListDetailContext value={{ isSplit, selectedRoute: isSplit ? detailRoute : null, openDetail }}>
+    <ListDetailContext value={{ selectedRoute: isSplit ? detailRoute : null, openDetail }}>
       <View style={[styles.panes, { paddingLeft: insets.left, paddingRight: insets.right }]}>
         {isSplit && <View style={styles.listPane}>{list}</View>}
         <View style={styles.detailPane}>{stack}</View>

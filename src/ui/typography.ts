@@ -39,3 +39,11 @@ export const TEXT_STYLES = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** A longer value would wrap in `monoLarge` on a 320-point screen. */
+const MAX_LARGE_VALUE_LENGTH = 14;
+
+/** Returns the largest variant for a value that is shown in full. */
+export function getValueVariant(value: string): TextVariant {
+  return value.length <= MAX_LARGE_VALUE_LENGTH ? 'monoLarge' : 'mono';
+}

@@ -11,8 +11,8 @@ import { createThemedStyles, useColors } from '../../ui/theme';
 import { MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/tokens';
 import { TEXT_STYLES } from '../../ui/typography';
 import { useRuntime } from '../common/AppContext';
-import { useKeystrokeBursts } from './useKeystrokeBursts';
-import { useReportKeyboardScan } from './useReportKeyboardScan';
+import { useKeystrokeBursts } from '../keyboard-scan/useKeystrokeBursts';
+import { useReportKeyboardScan } from '../keyboard-scan/useReportKeyboardScan';
 
 /** Without a terminator, a shorter burst is a person's overlapping key presses. */
 const MIN_UNTERMINATED_SCAN_LENGTH = 6;

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { createThemedStyles } from '../../ui/theme';
 import { useRuntime } from '../common/AppContext';
+import { useIsKioskLocked } from '../common/useIsKioskLocked';
 import { showNotice } from '../feedback/notices';
 import { KioskExit } from '../kiosk/KioskExit';
 import { PickerFooter, PickerHeader } from '../rules/PickerBars';
@@ -16,10 +17,10 @@ import { useHardwareBack } from './useHardwareBack';
 
 /** PageArea has one position in the tree in every mode, so the web view keeps its form. */
 export function BrowserTab(): ReactElement {
-  const { browser, inspector, kiosk } = useRuntime();
+  const { browser, inspector } = useRuntime();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isLocked = useStore(kiosk.store, (state) => state.isLocked);
+  const isLocked = useIsKioskLocked();
   const isPicking = useStore(inspector.store, (state) => state.picking !== null);
   const isBlank = useStore(browser.store, (state) => state.source === null);
   const hasFailed = useStore(browser.store, (state) => state.failure !== null);

@@ -2,21 +2,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime, useServices } from '../common/AppContext';
+import { useIsKioskLocked } from '../common/useIsKioskLocked';
 import { ScanFeedbackOverlay } from '../feedback/ScanFeedbackOverlay';
 import { LoadProgressBar } from './LoadProgressBar';
 import { PageCover } from './PageCover';
 
 /** The one web view and everything that is drawn over it. */
 export function PageArea(): ReactElement {
-  const { browser, kiosk } = useRuntime();
+  const { browser } = useRuntime();
   const { PageView } = useServices();
   const source = useStore(browser.store, (state) => state.source);
   const viewKey = useStore(browser.store, (state) => state.viewKey);
   const failure = useStore(browser.store, (state) => state.failure);
   const shouldAutoplayMedia = useStore(browser.store, (state) => state.shouldAutoplayMedia);
-  const isLocked = useStore(kiosk.store, (state) => state.isLocked);
-  // Android forbids any use of a web view whose renderer has died.
-  const isViewDead = useStore(
+  const isLocked = useIsKioskLocked();
+  // Android forbids any use of a web view whose renderer process has terminated.
+  const isRendererTerminated = useStore(
     browser.store,
     (state) => state.failure?.reason === 'rendererCrashed' && !state.isRetrying,
   );
@@ -24,7 +25,7 @@ export function PageArea(): ReactElement {
   return (
     <View style={styles.fill}>
       <View collapsable={false} aria-hidden={failure !== null} style={styles.fill}>
-        {source && !isViewDead && (
+        {source && !isRendererTerminated && (
           <PageView
             key={viewKey}
             source={source}

@@ -17,8 +17,9 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { useRuntime } from '../common/AppContext';
 import { useAnnouncement } from '../common/useAnnouncement';
-import { KeyboardScanInput } from './KeyboardScanInput';
-import { useReportKeyboardScan } from './useReportKeyboardScan';
+import { useIsKioskLocked } from '../common/useIsKioskLocked';
+import { KeyboardScanInput } from '../keyboard-scan/KeyboardScanInput';
+import { useReportKeyboardScan } from '../keyboard-scan/useReportKeyboardScan';
 
 /** Fills the page area on the blank page or over a failed one, and listens for scanners there. */
 export function PageCover({ failure }: { failure: PageFailure | null }): ReactElement {
@@ -58,9 +59,9 @@ function WelcomeMessage(): ReactElement {
 }
 
 function FailureMessage({ failure }: { failure: PageFailure }): ReactElement {
-  const { browser, kiosk } = useRuntime();
+  const { browser } = useRuntime();
   const isRetrying = useStore(browser.store, (state) => state.isRetrying);
-  const isLocked = useStore(kiosk.store, (state) => state.isLocked);
+  const isLocked = useIsKioskLocked();
   const description = describeFailure(failure);
   useAnnouncement(description.title);
   return (

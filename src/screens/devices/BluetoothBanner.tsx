@@ -2,9 +2,14 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
+import type { DevicesState } from '../../core/devices/DevicesState';
 import { Banner } from '../../ui/Banner';
 import { useRuntime } from '../common/AppContext';
 import { useOpenSettings } from './useOpenSettings';
+
+export function isBluetoothUnavailable(bluetooth: DevicesState['bluetooth']): boolean {
+  return bluetooth !== 'on' && bluetooth !== 'unknown';
+}
 
 /** Explains why Bluetooth cannot be used. Renders nothing while it can. */
 export function BluetoothBanner(): ReactElement | null {

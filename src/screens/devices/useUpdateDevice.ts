@@ -3,7 +3,7 @@ import { useRuntime } from '../common/AppContext';
 import { useRunAction } from '../common/useRunAction';
 
 /** Resolves to `false` if the save failed. The failure has then been shown. */
-export type UpdateDevice = (changes: Partial<Device>) => Promise<boolean>;
+type UpdateDevice = (changes: Partial<Device>) => Promise<boolean>;
 
 /** Saves `device` with some fields changed. A device that is not saved yet is added. */
 export function useUpdateDevice(device: Device): UpdateDevice {

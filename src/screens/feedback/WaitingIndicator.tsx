@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { StatusPill } from '../../ui/StatusPill';
 import { RADIUS } from '../../ui/tokens';
 import { useServices } from '../common/AppContext';
+import { formatCount } from '../common/formatCount';
 import { TOAST_SHADOW } from './ToastCard';
 
 /** Every scan waits briefly for its page, and that must not make the indicator flicker. */
@@ -16,7 +17,7 @@ export function WaitingIndicator({ waitingCount }: { waitingCount: number }): Re
   useEffect(() => clock.startTimer(APPEARANCE_DELAY_MS, () => setIsVisible(true)), [clock]);
 
   if (!isVisible) return null;
-  const label = waitingCount === 1 ? '1 scan waiting' : `${waitingCount} scans waiting`;
+  const label = `${formatCount(waitingCount, 'scan')} waiting`;
   return (
     <View style={styles.shadow}>
       <StatusPill isLarge isSolid tone="accent" icon={Hourglass} label={label} />

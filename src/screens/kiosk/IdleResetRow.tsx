@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SelectRow } from '../../ui/Choice';
 import { useRuntime } from '../common/AppContext';
+import { formatCount } from '../common/formatCount';
 import { useRunAction } from '../common/useRunAction';
 
 const PRESET_SECONDS = [30, 60, 120, 300, 900, 1800, 3600];
@@ -30,6 +31,5 @@ export function IdleResetRow(): ReactElement {
 
 function describeTimeout(seconds: number | null): string {
   if (seconds === null) return 'Never';
-  if (seconds % 60 !== 0) return `${seconds} seconds`;
-  return seconds === 60 ? '1 minute' : `${seconds / 60} minutes`;
+  return seconds % 60 === 0 ? formatCount(seconds / 60, 'minute') : formatCount(seconds, 'second');
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ExitTapDetector } from '../../core/kiosk/ExitTapDetector';
 import { useRuntime, useServices } from '../common/AppContext';
+import { useIsKioskLocked } from '../common/useIsKioskLocked';
 import { describePinFailure } from './describePinFailure';
 import { PinPrompt } from './PinPrompt';
 
@@ -19,7 +20,7 @@ export function KioskExit({ children }: { children: ReactNode }): ReactElement {
   const { clock } = useServices();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isLocked = useStore(kiosk.store, (state) => state.isLocked);
+  const isLocked = useIsKioskLocked();
   const isPromptOpen = useStore(kiosk.store, (state) => state.isExitPromptOpen);
   const [tapDetector] = useState(() => new ExitTapDetector(clock));
   const openPrompt = (): void => kiosk.openExitPrompt();

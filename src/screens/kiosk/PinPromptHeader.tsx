@@ -7,6 +7,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
+import { formatCount } from '../common/formatCount';
 
 interface PinPromptHeaderProps {
   title: string;
@@ -21,7 +22,7 @@ export function PinPromptHeader(props: PinPromptHeaderProps): ReactElement {
   const { title, hint, errorText, lockoutSeconds, digitCount, hasIcon } = props;
   const styles = useStyles();
   const isLockedOut = lockoutSeconds > 0;
-  const secondsText = lockoutSeconds === 1 ? '1 second' : `${lockoutSeconds} seconds`;
+  const secondsText = formatCount(lockoutSeconds, 'second');
   const message = isLockedOut ? `Try again in ${secondsText}.` : (errorText ?? hint);
   const messageColor = errorText === null ? 'textMuted' : 'danger';
 

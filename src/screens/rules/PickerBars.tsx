@@ -17,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 import { useRuntime } from '../common/AppContext';
+import { formatCount } from '../common/formatCount';
 import { useAnnouncement } from '../common/useAnnouncement';
 
 const QUALITY_TEXTS: Record<PickedField['quality'], string> = {
@@ -136,7 +137,7 @@ function describeSelection(selection: PickedField | 'blockedFrame'): string {
 function formatFieldCount(fieldCount: number | null): string {
   if (fieldCount === null) return 'Waiting for the page';
   if (fieldCount === 0) return 'No fields on this page';
-  return fieldCount === 1 ? '1 field outlined' : `${fieldCount} fields outlined`;
+  return `${formatCount(fieldCount, 'field')} outlined`;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -10,13 +10,11 @@ import { Section } from '../../ui/Section';
 import { showControlCharacters } from '../../ui/showControlCharacters';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
-import type { TextVariant } from '../../ui/typography';
+import { getValueVariant, type TextVariant } from '../../ui/typography';
 import { useServices } from '../common/AppContext';
+import { formatDay } from '../common/formatDay';
 import { STATUS_APPEARANCES } from '../feedback/statusAppearance';
-import { describeRule, formatDay, formatEventTime } from './eventText';
-
-/** A longer value would wrap in the large font on a 320-point screen. */
-const MAX_LARGE_VALUE_LENGTH = 14;
+import { describeRule, formatEventTime } from './eventText';
 
 const STATUS_EXPLANATIONS: Record<ScanStatus, string> = {
   posted: 'The page confirmed this scan.',
@@ -41,11 +39,7 @@ export function EventDetail({ event }: { event: ScanEvent }): ReactElement {
         message={failure?.nextStep ?? STATUS_EXPLANATIONS[status]}
       />
       <Section>
-        <DetailRow
-          label="Value"
-          text={value}
-          variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'mono' : 'monoLarge'}
-        />
+        <DetailRow label="Value" text={value} variant={getValueVariant(value)} />
         {parsedValue !== '' && rawValue !== parsedValue && (
           <DetailRow variant="mono" label="Sent by the reader" text={rawValue} />
         )}

@@ -6,8 +6,8 @@ import type { ScanEvent } from '../../core/scan-log/ScanEvent';
 import { SectionHeader } from '../../ui/Section';
 import { SPACING } from '../../ui/tokens';
 import { useServices } from '../common/AppContext';
+import { formatDay } from '../common/formatDay';
 import { EventRow } from './EventRow';
-import { formatDay } from './eventText';
 
 type ListItem =
   | { type: 'day'; key: string; title: string }

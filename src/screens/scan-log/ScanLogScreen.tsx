@@ -20,12 +20,18 @@ import { useOpenTab } from '../common/routes';
 import { useRunAction } from '../common/useRunAction';
 import { LOG_FAILURE_NOTICE } from '../feedback/notices';
 import { SearchableEventList } from './SearchableEventList';
+import { useClearLog } from './useClearLog';
 import { useLiveEvents } from './useLiveEvents';
 
 const LOG_OFF_CONTENT = {
   icon: CirclePause,
   title: 'The scan log is off',
   message: 'Scans still reach the page, but none are recorded.',
+};
+
+const CLEAR_QUESTION = {
+  title: 'Clear the scan log?',
+  message: 'Every scan in the log is deleted from this device. You can’t undo this.',
 };
 
 export function ScanLogScreen(): ReactElement {
@@ -75,8 +81,8 @@ export function ScanLogScreen(): ReactElement {
 }
 
 function LogActions({ events }: { events: readonly ScanEvent[] }): ReactElement {
-  const { scanLog } = useRuntime();
-  const { clock, dialogs, sharing } = useServices();
+  const { clock, sharing } = useServices();
+  const clearLog = useClearLog();
   const runAction = useRunAction();
 
   async function exportLog(): Promise<void> {
@@ -86,24 +92,15 @@ function LogActions({ events }: { events: readonly ScanEvent[] }): ReactElement 
     });
   }
 
-  async function clearLog(): Promise<void> {
-    const isConfirmed = await dialogs.askConfirmation({
-      title: 'Clear the scan log?',
-      message: 'Every scan in the log is deleted from this device. You can’t undo this.',
-      confirmLabel: 'Clear log',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await runAction(() => scanLog.clear(), {
-      title: 'Couldn’t clear the log',
-      message: 'Nothing was deleted. Restart the app, then try again.',
-    });
-  }
-
   return (
     <View style={styles.actions}>
       <IconButton icon={Share} color="accent" label="Export as CSV" onPress={exportLog} />
-      <IconButton icon={Trash2} color="accent" label="Clear log" onPress={clearLog} />
+      <IconButton
+        icon={Trash2}
+        color="accent"
+        label="Clear log"
+        onPress={() => clearLog(CLEAR_QUESTION)}
+      />
     </View>
   );
 }

@@ -1,29 +1,15 @@
-import { getStartOfDay } from '../../core/scan-log/groupEventsByDay';
 import type { ScanEvent } from '../../core/scan-log/ScanEvent';
 
-// Creating a formatter is slow on Hermes, so each is created once.
+// Creating a formatter is slow on Hermes, so it is created once.
 const TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
   hour: '2-digit',
   minute: '2-digit',
   second: '2-digit',
   hourCycle: 'h23',
 });
-const DAY_FORMAT = new Intl.DateTimeFormat(undefined, {
-  weekday: 'short',
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
-});
 
 export function formatEventTime(event: ScanEvent): string {
   return TIME_FORMAT.format(Date.parse(event.at));
-}
-
-export function formatDay(timeMs: number, nowMs: number): string {
-  const startTimeMs = getStartOfDay(timeMs).getTime();
-  if (startTimeMs === getStartOfDay(nowMs).getTime()) return 'Today';
-  if (startTimeMs === getStartOfDay(nowMs, -1).getTime()) return 'Yesterday';
-  return DAY_FORMAT.format(timeMs);
 }
 
 /** Returns the rule that took the scan, or `null` if the scan went nowhere without one. */

@@ -8,11 +8,11 @@ import type { ReactElement } from 'react';
 import type { Configuration } from '../../core/configuration/Configuration';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
+import { formatCount } from '../common/formatCount';
 import {
   describeDuplicateFilter,
   describeMeasurement,
   describeStartPage,
-  formatCount,
   formatNames,
 } from './settingDescriptions';
 

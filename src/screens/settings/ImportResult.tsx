@@ -8,8 +8,8 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useRuntime } from '../common/AppContext';
+import { formatCount } from '../common/formatCount';
 import { useOpenTab } from '../common/routes';
-import { formatCount } from './settingDescriptions';
 import { UnpairedReadersBanner } from './UnpairedReadersBanner';
 
 interface ImportResultProps {

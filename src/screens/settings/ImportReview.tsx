@@ -3,11 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { Configuration } from '../../core/configuration/Configuration';
+import { needsPairing } from '../../core/configuration/deviceTraits';
 import { Banner } from '../../ui/Banner';
 import { useRuntime } from '../common/AppContext';
-import { needsPairing } from '../devices/deviceTraits';
+import { formatCount } from '../common/formatCount';
 import { ConfigurationSummary } from './ConfigurationSummary';
-import { formatCount } from './settingDescriptions';
 import { UnpairedReadersBanner } from './UnpairedReadersBanner';
 
 interface ImportReviewProps {

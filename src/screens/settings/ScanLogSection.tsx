@@ -4,15 +4,16 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/Switch';
-import { useRuntime, useServices } from '../common/AppContext';
+import { useRuntime } from '../common/AppContext';
+import { formatCount } from '../common/formatCount';
 import { useRunAction } from '../common/useRunAction';
+import { useClearLog } from '../scan-log/useClearLog';
 import { PageRow } from './PageRow';
-import { formatCount } from './settingDescriptions';
 
 /** Its own component, so that a scan renders these two rows and not the whole list. */
 export function ScanLogSection(): ReactElement {
   const { configuration, scanLog } = useRuntime();
-  const { dialogs } = useServices();
+  const clearLog = useClearLog();
   const runAction = useRunAction();
   const isLogEnabled = useStore(configuration.store, (state) => state.profile.logEnabled);
   const eventCount = useStore(scanLog.store, (state) => state.events.length);
@@ -20,17 +21,10 @@ export function ScanLogSection(): ReactElement {
   async function setLogEnabled(logEnabled: boolean): Promise<void> {
     const isSaved = await runAction(() => configuration.updateProfile({ logEnabled }));
     if (!isSaved || logEnabled || eventCount === 0) return;
-    const shouldClear = await dialogs.askConfirmation({
+    await clearLog({
       title: 'Clear the log too?',
       message: `New scans are no longer logged. The log still holds ${formatCount(eventCount, 'event')}.`,
-      confirmLabel: 'Clear log',
       cancelLabel: 'Keep events',
-      isDestructive: true,
-    });
-    if (!shouldClear) return;
-    await runAction(() => scanLog.clear(), {
-      title: 'Couldn’t clear the log',
-      message: 'The events are still there. Open Scan log and clear it again.',
     });
   }
 

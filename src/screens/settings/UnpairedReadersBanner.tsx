@@ -1,9 +1,10 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type { ComponentProps, ReactElement } from 'react';
+import { needsPairing } from '../../core/configuration/deviceTraits';
 import type { Device } from '../../core/configuration/schemas/deviceSchema';
 import { Banner } from '../../ui/Banner';
-import { needsPairing } from '../devices/deviceTraits';
-import { formatCount, formatNames } from './settingDescriptions';
+import { formatCount } from '../common/formatCount';
+import { formatNames } from './settingDescriptions';
 
 interface UnpairedReadersBannerProps extends Pick<ComponentProps<typeof Banner>, 'action'> {
   devices: readonly Device[];

@@ -1,6 +1,7 @@
 // One-line descriptions that the Settings list and the configuration summary share.
 import type { MeasurementSettings } from '../../core/configuration/schemas/measurementSchema';
 import type { Profile } from '../../core/configuration/schemas/profileSchema';
+import { formatCount } from '../common/formatCount';
 
 const MAX_ADDRESS_LENGTH = 70;
 const MAX_LISTED_NAME_COUNT = 3;
@@ -10,10 +11,6 @@ export const UNIT_LABELS: Record<MeasurementSettings['unit'], string> = {
   ft: 'Feet',
   in: 'Inches',
 };
-
-export function formatCount(count: number, noun: string): string {
-  return `${count === 0 ? 'No' : count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 export function formatNames(records: readonly { name: string }[]): string | undefined {
   if (records.length === 0) return undefined;

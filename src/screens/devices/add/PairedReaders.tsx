@@ -7,7 +7,7 @@ import type { PairedReader } from '../../../core/devices/bluetooth/ClassicBlueto
 import { ActionRow, ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { useRuntime } from '../../common/AppContext';
-import { BluetoothBanner } from '../BluetoothBanner';
+import { BluetoothBanner, isBluetoothUnavailable } from '../BluetoothBanner';
 import { WaitingPanel } from '../WaitingPanel';
 
 const PAIRING_HINT =
@@ -35,7 +35,7 @@ export function PairedReaders({
     };
   }, [devices, isBluetoothOn, refreshCount]);
 
-  if (!isBluetoothOn && bluetooth !== 'unknown') return <BluetoothBanner />;
+  if (isBluetoothUnavailable(bluetooth)) return <BluetoothBanner />;
   if (readers === null) return <WaitingPanel title="Listing readers" message={PAIRING_HINT} />;
   return (
     <Section title="Paired with this device" footer={PAIRING_HINT}>

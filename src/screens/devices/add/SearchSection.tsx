@@ -10,7 +10,7 @@ import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import { MIN_TARGET_SIZE, SPACING } from '../../../ui/tokens';
 import { useRuntime } from '../../common/AppContext';
-import { BluetoothBanner } from '../BluetoothBanner';
+import { BluetoothBanner, isBluetoothUnavailable } from '../BluetoothBanner';
 
 interface SearchSectionProps {
   title: string;
@@ -26,7 +26,6 @@ export function SearchSection({ title, hint, rows }: SearchSectionProps): ReactE
   const colors = useColors();
   const isSearching = useStore(discovery.store, (state) => state.phase !== 'finished');
   const bluetooth = useStore(devices.store, (state) => state.bluetooth);
-  const isUnavailable = bluetooth !== 'on' && bluetooth !== 'unknown';
 
   useEffect(() => {
     void discovery.start();
@@ -42,7 +41,7 @@ export function SearchSection({ title, hint, rows }: SearchSectionProps): ReactE
     [devices, discovery],
   );
 
-  if (isUnavailable) return <BluetoothBanner />;
+  if (isBluetoothUnavailable(bluetooth)) return <BluetoothBanner />;
   const accessory = isSearching ? (
     <View style={styles.searching}>
       <ActivityIndicator size="small" color={colors.textMuted} />

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { findSavedReader } from '../../../core/configuration/findSavedReader';
 import {
   deviceSchema,
   MAX_NAME_LENGTH,
@@ -8,9 +9,6 @@ import { useRuntime, useServices } from '../../common/AppContext';
 import { useRunAction } from '../../common/useRunAction';
 
 type NewDevice = Omit<DeviceInput, 'id'> & { id?: string };
-
-/** A tablet has one keyboard source and one NFC chip. */
-const SINGLE_DEVICE_KINDS = ['keyboard', 'builtinNfc'];
 
 /** Returns a function that saves a new device, unless the same reader is saved already. */
 export function useAddDevice(
@@ -24,13 +22,7 @@ export function useAddDevice(
   return async (device) => {
     // A double tap must not add the reader twice.
     if (isSavingRef.current) return;
-    const savedDevice = configuration.store
-      .getState()
-      .devices.find(({ kind, bleId }) =>
-        device.bleId
-          ? bleId === device.bleId
-          : kind === device.kind && SINGLE_DEVICE_KINDS.includes(kind),
-      );
+    const savedDevice = findSavedReader(configuration.store.getState().devices, device);
     if (savedDevice) return onDeviceAdded(savedDevice.id);
 
     const id = device.id ?? generateId();

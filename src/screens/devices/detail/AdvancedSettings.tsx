@@ -1,4 +1,9 @@
 import type { ReactElement } from 'react';
+import {
+  isBleReader,
+  isPairingKeptAs,
+  isStreamDevice,
+} from '../../../core/configuration/deviceTraits';
 import type { Device, DeviceKind } from '../../../core/configuration/schemas/deviceSchema';
 import type { DeviceStatus } from '../../../core/devices/DevicesState';
 import { ChoiceList } from '../../../ui/Choice';
@@ -6,11 +11,18 @@ import { Disclosure } from '../../../ui/Disclosure';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { SwitchRow } from '../../../ui/Switch';
+import { useServices } from '../../common/AppContext';
 import { STREAM_KIND_OPTIONS } from '../form/choiceOptions';
 import type { DeviceEdit } from '../form/DeviceFormSheet';
 import { useUpdateDevice } from '../useUpdateDevice';
 import { CharacteristicChooser } from './CharacteristicChooser';
-import { isBleReader, isStreamDevice } from '../deviceTraits';
+
+const UNPAIR_CONFIRMATION = {
+  title: 'Unpair this reader?',
+  message: 'Its pairing doesn’t work with the new type. Its setup and rules are kept.',
+  confirmLabel: 'Change type',
+  isDestructive: true,
+};
 
 interface AdvancedSettingsProps {
   device: Device;
@@ -19,18 +31,19 @@ interface AdvancedSettingsProps {
 }
 
 export function AdvancedSettings({ device, status, onEdit }: AdvancedSettingsProps): ReactElement {
+  const { dialogs } = useServices();
   const updateDevice = useUpdateDevice(device);
   const { stripPrefix, stripSuffix, pollCommand, serviceUuid, charUuid } = device;
   const { characteristics, failure } = status;
 
-  function changeKind(kind: DeviceKind): void {
+  async function changeKind(kind: DeviceKind): Promise<void> {
     if (kind === device.kind) return;
-    // Each transport identifies a reader differently, so a pairing does not carry over.
-    const bleId = isBleReader(device) && isBleReader({ kind }) ? device.bleId : null;
+    const bleId = isPairingKeptAs(device, kind) ? device.bleId : null;
+    if (bleId !== device.bleId && !(await dialogs.askConfirmation(UNPAIR_CONFIRMATION))) return;
     if (kind === 'wifiSerial') {
       onEdit({ title: 'Address', fieldNames: ['host', 'port'], changes: { kind, bleId } });
     } else {
-      void updateDevice({ kind, bleId });
+      await updateDevice({ kind, bleId });
     }
   }
 

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { showControlCharacters } from '../../../ui/showControlCharacters';
 import { Text } from '../../../ui/Text';
-
-const MAX_LARGE_VALUE_LENGTH = 14;
+import { getValueVariant } from '../../../ui/typography';
 
 interface LabeledValueProps {
   label: string;
@@ -18,7 +17,7 @@ export function LabeledValue({ label, value, unit }: LabeledValueProps): ReactEl
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text selectable variant={value.length <= MAX_LARGE_VALUE_LENGTH ? 'monoLarge' : 'mono'}>
+      <Text selectable variant={getValueVariant(value)}>
         {showControlCharacters(value)}
         {unit !== undefined && <Text variant="mono" color="textMuted">{` ${unit}`}</Text>}
       </Text>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { isBluetoothReader, isStreamDevice } from '../../../core/configuration/deviceTraits';
 import type { Device } from '../../../core/configuration/schemas/deviceSchema';
 import { SelectRow } from '../../../ui/Choice';
 import { ListRow } from '../../../ui/ListRow';
@@ -15,7 +16,6 @@ import {
 } from '../form/choiceOptions';
 import type { DeviceEdit } from '../form/DeviceFormSheet';
 import { useUpdateDevice } from '../useUpdateDevice';
-import { isBluetoothReader, isStreamDevice } from '../deviceTraits';
 import { MeasurementRow } from './MeasurementRow';
 
 /** The built-in chip delivers a UID or an NDEF message, which no other parser takes. */

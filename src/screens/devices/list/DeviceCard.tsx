@@ -14,7 +14,8 @@ import { useRuntime, useServices } from '../../common/AppContext';
 import { BatteryLevel, describeBattery } from '../BatteryLevel';
 import { getStatusAppearance } from '../connectionStatus';
 import { describeDevice, getDeviceIcon } from '../deviceLabels';
-import { useDeviceStatus, usePeriodicRender, useProblemText } from '../useDeviceStatus';
+import { useDeviceStatus, useProblemText } from '../useDeviceStatus';
+import { usePeriodicRender } from '../usePeriodicRender';
 import { formatLastReadTime, MINUTE_MS } from './formatLastReadTime';
 
 /** The battery level wraps below the last read when less than this width would remain. */

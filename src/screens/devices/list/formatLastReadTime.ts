@@ -1,4 +1,4 @@
-import { formatDay } from '../../scan-log/eventText';
+import { formatDay } from '../../common/formatDay';
 
 export const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

@@ -4,6 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
 import type { Rule } from '../../../core/configuration/schemas/ruleSchema';
 import { findHidingRule } from '../../../core/rules/findHidingRules';
+import { isSourceForgotten } from '../../../core/rules/ruleSource';
 import { Banner } from '../../../ui/Banner';
 import { useRuntime } from '../../common/AppContext';
 import { describeHidingRule } from '../ruleTexts';
@@ -16,7 +17,7 @@ export function RuleWarning(): ReactElement | null {
   const rules = useStore(useRuntime().configuration.store, (state) => state.rules);
   const devices = useSourceDevices();
 
-  if (draft.sourceDeviceId !== null && !devices.has(draft.sourceDeviceId)) {
+  if (isSourceForgotten(draft, devices)) {
     return (
       <Banner
         tone="warning"

@@ -1,5 +1,6 @@
 import type { UseFormSetError } from 'react-hook-form';
 import type { Rule } from '../../../core/configuration/schemas/ruleSchema';
+import { shouldEnableOnSave } from '../../../core/rules/ruleSource';
 import { INVALID_SELECTOR_TEXT } from '../../../core/rules/selectorSyntax';
 import { matchesUrlPattern } from '../../../core/rules/urlPattern';
 import { useRuntime, useServices } from '../../common/AppContext';
@@ -40,15 +41,9 @@ export function useSaveRule(
     });
   }
 
-  function hasSource({ sourceDeviceId }: Rule): boolean {
-    return sourceDeviceId === null || devices.has(sourceDeviceId);
-  }
-
   return async (rule) => {
     if (!(await confirmSelectors(rule))) return false;
-    // A rule that was disabled by forgetting its device is enabled again when it gets another.
-    const isDisabledByUser = savedRule !== undefined && !savedRule.enabled && hasSource(savedRule);
-    const enabled = hasSource(rule) && !isDisabledByUser;
+    const enabled = shouldEnableOnSave(rule, savedRule, devices);
     return runAction(() => configuration.saveRule({ ...rule, enabled }));
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
 import type { Rule } from '../../../core/configuration/schemas/ruleSchema';
 import type { RulePosition } from '../../../core/rules/ruleOrder';
+import { isSourceForgotten } from '../../../core/rules/ruleSource';
 import { Icon } from '../../../ui/Icon';
 import { useListDetail } from '../../../ui/ListDetailContext';
 import { Switch } from '../../../ui/Switch';
@@ -42,7 +43,7 @@ export const RuleRow = memo(function RuleRow({
   const deleteRule = useDeleteRule();
   const devices = useSourceDevices();
   const device = rule.sourceDeviceId === null ? undefined : devices.get(rule.sourceDeviceId);
-  const isDeviceForgotten = rule.sourceDeviceId !== null && !device;
+  const isDeviceForgotten = isSourceForgotten(rule, devices);
   const summaryParts = listSummaryParts(rule, device?.name);
   const openEditor = (): void => openDetail('RuleEditor', { ruleId: rule.id });
 

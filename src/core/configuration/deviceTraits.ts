@@ -1,4 +1,4 @@
-import type { Device } from '../../core/configuration/schemas/deviceSchema';
+import type { Device, DeviceKind } from './schemas/deviceSchema';
 
 export function isBleReader({ kind }: Pick<Device, 'kind'>): boolean {
   return kind === 'ble' || kind === 'distanceMeter';
@@ -15,4 +15,9 @@ export function needsPairing(device: Device): boolean {
 /** Returns true if the device delivers bytes, which need a protocol, instead of whole values. */
 export function isStreamDevice(device: Device): boolean {
   return isBluetoothReader(device) || device.kind === 'wifiSerial';
+}
+
+/** Each transport identifies a reader differently, so only the BLE kinds share a `bleId`. */
+export function isPairingKeptAs(device: Device, kind: DeviceKind): boolean {
+  return isBleReader(device) && isBleReader({ kind });
 }

@@ -10,8 +10,8 @@ interface KeyboardScanInputProps {
 }
 
 /**
- * An invisible input that hears keyboard-mode scanners where no page listens. It takes focus when
- * it mounts. Its text is never cleared, since clearing races with the next scan's keys.
+ * An invisible input that captures keyboard-mode scans where no page script runs. It takes focus
+ * on mount. Its text is never cleared, since clearing races with the next scan's keys.
  */
 export function KeyboardScanInput({ onScan }: KeyboardScanInputProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
