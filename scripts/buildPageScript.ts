@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 
 const OUTPUT_PATH = 'src/core/bridge/pageScript.generated.ts';
-const MAX_SCRIPT_BYTES = 40_000;
+const MAX_SCRIPT_BYTES = 40 * 1024;
 
 const { outputFiles } = buildSync({
   entryPoints: ['src/page-script/index.ts'],

@@ -29,6 +29,7 @@ export class PageChannel {
 
   /** Starts the handshake. Call it after all command handlers are registered. */
   open(): void {
+    discoverWindows();
     Object.defineProperty(window, '__scanBrowser', {
       value: (json: string) => this.#receive(json),
     });

@@ -14,7 +14,6 @@ export function getWindow(node: Node): PageWindow {
 }
 
 export function observeWindows(callback: (view: PageWindow) => void): void {
-  discoverWindows();
   callbacks.push(callback);
   knownWindows.forEach(callback);
 }

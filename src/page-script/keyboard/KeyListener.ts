@@ -84,14 +84,12 @@ export class KeyListener {
     const isWithheld = isSelect(target) || (burst.canBeScan && !canEnterField);
 
     if (isField && !isWithheld) input.rememberField(target);
+    if (isWithheld) input.withholdKey(event);
     if (!burst.canBeScan) input.replayKeys();
     // Space opens the picker of a date input, which then takes the remaining keys.
     if (character === ' ' && isFastKey && isDateInput(target)) event.preventDefault();
-    if (!isWithheld) return;
-
-    input.withholdKey(event);
     // A person's Space must still press a button or scroll, which a replayed key cannot do.
-    this.#hideKey(event, isField || isSelect(target) || isFastKey || burst.isFast);
+    if (isWithheld) this.#hideKey(event, isField || isSelect(target) || isFastKey || burst.isFast);
   }
 
   #handleControlCharacter(event: KeyboardEvent, character: string, timeMs: number): void {

@@ -44,11 +44,16 @@ export class ScanDetector {
 
   addText(text: string, timeMs: number): Candidate {
     const candidate = this.getCandidateAt(timeMs) ?? this.#startCandidate(timeMs);
-    candidate.burst.addText(text, timeMs);
+    const { burst } = candidate;
+    const couldBeScan = burst.canBeScan;
+    burst.addText(text, timeMs);
+    // A person's typing holds nothing back, so it needs no timer: the next event ends its burst.
+    if (!couldBeScan && !burst.canBeScan) return candidate;
     // Isolated keys cannot mix with a delivery, and a stream of scans must not hold up its own.
-    this.#setHold(candidate.burst.canBeScan && !candidate.isIsolated);
-    this.#setArriving(candidate.burst.isFast && candidate.burst.text.length >= MIN_ARRIVING_LENGTH);
-    this.#startTimer(candidate.burst.timeoutMs);
+    this.#setHold(burst.canBeScan && !candidate.isIsolated);
+    this.#setArriving(burst.isFast && burst.text.length >= MIN_ARRIVING_LENGTH);
+    if (burst.canBeScan) this.#startTimer(burst.timeoutMs);
+    else clearTimeout(this.#timerId);
     return candidate;
   }
 

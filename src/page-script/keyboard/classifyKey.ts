@@ -26,12 +26,16 @@ export function classifyKey(
   if (key === 'Enter') return { kind: 'enter' };
   if (key === 'Tab' && !event.shiftKey) return { kind: 'tab' };
 
+  const systemCharacter = [...key].length === 1 ? key : undefined;
+  const hasModifier = altKey || ctrlKey || event.metaKey;
+  if (systemCharacter && keyLayout === 'system' && !hasModifier)
+    return { kind: 'character', character: key };
+
   // With Num Lock off, a keypad key has its digit only in `code`.
   const digit = /^Numpad(\d)$/.exec(code)?.[1] ?? /^\d$/.exec(key)?.[0];
   if (altKey && !ctrlKey && digit) return { kind: 'altDigit', digit };
 
   const usCharacter = findKeyByCode(code)?.characters[event.shiftKey ? 1 : 0];
-  const systemCharacter = [...key].length === 1 ? key : undefined;
   // Ctrl with Alt is AltGr, which types a character.
   if (ctrlKey && !altKey) {
     const symbol = /^[@-_a-z]$/.test(key) ? key : code === 'Digit6' ? '^' : usCharacter;

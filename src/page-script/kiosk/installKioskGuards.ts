@@ -6,7 +6,16 @@ const ACTIVITY_EVENT_TYPES = ['pointerdown', 'keydown', 'input', 'wheel'];
 
 export function installKioskGuards(channel: PageChannel): void {
   guardFormSubmissions(channel);
-  reportActivity(channel);
+
+  // These listeners run on every key, so a page gets them only once kiosk mode needs them.
+  let isReportingActivity = false;
+  const handleSettings = (): void => {
+    if (isReportingActivity || !channel.settings.isKioskLocked) return;
+    isReportingActivity = true;
+    reportActivity(channel);
+  };
+  channel.onCommand('connect', handleSettings);
+  channel.onCommand('updateSettings', handleSettings);
 }
 
 function reportActivity(channel: PageChannel): void {
