@@ -161,3 +161,19 @@ test('reloads a page that answered a POST without posting the form again', async
   await expectResult("'isOldDocument' in window", false);
   await expectSubmissions([{ sku: 'BIN-42', qty: '' }]);
 });
+
+test('reports a scan as failed on a page that is sandboxed without allow-same-origin', async () => {
+  const headers = {
+    'content-type': 'text/html',
+    'content-security-policy': 'sandbox allow-scripts',
+  };
+  const routes = { '/sandboxed': (response) => response.writeHead(200, headers).end(FORM_HTML) };
+  const { page, site, sendLines, listEvents } = await openScanPage({ rules, routes });
+  await page.goto(`${site.origin}/sandboxed`);
+
+  sendLines('SKU-1');
+
+  await waitUntil(async () => (await listEvents()).length > 0);
+  expect((await listEvents())[0].status).toMatch(/^(noTarget|error)$/);
+  expect(await page.inputValue('#sku')).toBe('');
+});

@@ -18,7 +18,7 @@ test.each([
   ],
   ['a wrapper’s read-only display', '<div class="sku"><input readonly><input id="expected"></div>'],
   ['the label', '<label class="sku" for="expected">SKU</label><input id="expected">'],
-])('passes over %s', async (_description, html) => {
+])('skips %s', async (_description, html) => {
   const { sendLines, expectValue } = await openScanPage({ html, rules: [{ selector: '.sku' }] });
 
   sendLines('SKU-1');

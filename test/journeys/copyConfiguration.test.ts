@@ -2,7 +2,6 @@ import type { PreviewDriver } from '../../dev/screenshots/PreviewDriver';
 import {
   addNearbyReader,
   createRuleByPicking,
-  openSetting,
   readPostedField,
   typeAddress,
 } from './support/steps';
@@ -18,20 +17,20 @@ async function scanAndReadResult(app: PreviewDriver) {
   await app.openTab('Browser');
   await app.scanBarcode(BARCODE);
   const fieldValue = await readPostedField(app, 'SKU');
-  await openSetting(app, 'Scan log');
+  await app.openSetting('Scan log');
   const rowLabel = await app.page.getByRole('button', { name: BARCODE }).getAttribute('aria-label');
   return { fieldValue, logRow: rowLabel?.split(', ').slice(0, -1) };
 }
 
 async function exportFile(app: PreviewDriver) {
-  await openSetting(app, 'Export');
+  await app.openSetting('Export');
   const download = app.page.waitForEvent('download');
   await app.press('Share file');
   return (await download).path();
 }
 
 async function importFile(app: PreviewDriver, filePath: string) {
-  await openSetting(app, 'Import');
+  await app.openSetting('Import');
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.press('Choose file');
   await (await fileChooser).setFiles(filePath);

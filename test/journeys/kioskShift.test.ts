@@ -1,7 +1,7 @@
 import { DEMO_DEVICES } from '../../dev/demoConfiguration';
 import { SCREEN_SIZES } from '../../dev/screenshots/openPreview';
 import type { PreviewDriver } from '../../dev/screenshots/PreviewDriver';
-import { openSetting, typeAddress } from './support/steps';
+import { typeAddress } from './support/steps';
 import { usePreview } from './support/usePreview';
 
 const PIN = '2468';
@@ -11,22 +11,18 @@ const RULE = { name: 'SKU', urlPattern: '*/receiving*', selector: '#sku', afterA
 
 const { launchApp } = usePreview();
 
-async function enterPin(app: PreviewDriver, promptTitle: string) {
-  await app.waitForText(promptTitle);
-  for (const digit of PIN) await app.press(digit);
-  await app.press('Confirm PIN');
-}
-
 async function lockToOpenPage(app: PreviewDriver) {
-  await openSetting(app, 'Start page');
+  await app.openSetting('Start page');
   await app.press('Use the open page');
   await app.press('Save');
   await app.page.getByRole('button', { name: /^Start page, wms/ }).waitFor();
-  await openSetting(app, 'Kiosk mode');
+  await app.openSetting('Kiosk mode');
   await app.press(/^Kiosk mode/, 'switch');
   await app.press('Choose PIN');
-  await enterPin(app, 'Choose a kiosk PIN');
-  await enterPin(app, 'Enter the PIN again');
+  await app.waitForText('Choose a kiosk PIN');
+  await app.enterPin(PIN);
+  await app.waitForText('Enter the PIN again');
+  await app.enterPin(PIN);
   await app.page.getByRole('tab', { name: 'Settings' }).waitFor({ state: 'detached' });
   await app.waitForPage();
 }
@@ -44,7 +40,8 @@ test('locks a tablet, scans ten items and unlocks it with the PIN', async () => 
   await nameCells.getByText('ITEM-10').waitFor();
   const { width, insets } = SCREEN_SIZES.tablet;
   await app.page.mouse.click(width - 20, insets.top + 20, { clickCount: EXIT_TAP_COUNT });
-  await enterPin(app, 'Enter PIN to exit kiosk');
+  await app.waitForText('Enter PIN to exit kiosk');
+  await app.enterPin(PIN);
   await app.waitForText('Resume kiosk');
 
   expect(await nameCells.allTextContents()).toEqual([...ITEMS.toReversed(), ...initialNames]);

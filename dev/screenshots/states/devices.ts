@@ -26,10 +26,6 @@ function createScanningScenario(
   return { configuration: { ...DEMO_CONFIGURATION, devices, rules } };
 }
 
-function setFault(driver: PreviewDriver, faultName: FaultName): Promise<void> {
-  return driver.evaluate(({ simulator }, name) => simulator.setFault(name, true), faultName);
-}
-
 async function openDevice(driver: PreviewDriver, name: string): Promise<void> {
   await driver.openTab('Devices');
   await driver.press(new RegExp(`^${name}`));
@@ -41,25 +37,25 @@ async function openAddDevice(driver: PreviewDriver, option?: string): Promise<vo
   if (option) await driver.press(new RegExp(`^${option}`));
 }
 
-/** `steps` run on the detail of `device`, the only saved one. */
+/** `arrange` runs on the detail of `device`, the only saved one. */
 function createDetailState(
   name: string,
   device: Record<string, unknown> & { name: string },
-  steps?: (driver: PreviewDriver) => Promise<unknown>,
+  arrange?: (driver: PreviewDriver) => Promise<unknown>,
 ): ScreenshotState {
   return {
     name: `detail-${name}`,
     scenario: createScenario(device),
     async arrange(driver) {
       await openDevice(driver, device.name);
-      await steps?.(driver);
+      await arrange?.(driver);
     },
   };
 }
 
-/** `steps` run on an app with no devices. */
-function createEmptyState(name: string, steps: ScreenshotState['arrange']): ScreenshotState {
-  return { name, scenario: {}, arrange: steps };
+/** `arrange` runs on an app with no devices. */
+function createEmptyState(name: string, arrange: ScreenshotState['arrange']): ScreenshotState {
+  return { name, scenario: {}, arrange };
 }
 
 function createWriteState(
@@ -69,7 +65,7 @@ function createWriteState(
   fault?: FaultName,
 ): ScreenshotState {
   return createDetailState(`ndef-${name}`, nfc, async (driver) => {
-    if (fault) await setFault(driver, fault);
+    if (fault) await driver.activateFault(fault);
     await writeTag(driver, text);
     await driver.waitForText(expectedText);
   });
@@ -107,14 +103,14 @@ async function presentTag(driver: PreviewDriver): Promise<void> {
 export const states: ScreenshotState[] = [
   createEmptyState('empty', (driver) => driver.openTab('Devices')),
   createEmptyState('bluetooth-denied', async (driver) => {
-    await setFault(driver, 'Bluetooth denied');
+    await driver.activateFault('Bluetooth denied');
     await driver.openTab('Devices');
   }),
   {
     name: 'bluetooth-off',
     scenario: createScenario(scanner, scale),
     async arrange(driver) {
-      await setFault(driver, 'Bluetooth off');
+      await driver.activateFault('Bluetooth off');
       await driver.openTab('Devices');
       await driver.waitForText('Turn it on to connect');
     },
@@ -138,7 +134,7 @@ export const states: ScreenshotState[] = [
       });
       await driver.waitForText('Posted to SKU · UHF sled');
       await driver.openTab('Devices');
-      await setFault(driver, 'Wi-Fi adapters unreachable');
+      await driver.activateFault('Wi-Fi adapters unreachable');
       await driver.waitForText('refused to connect');
       if (driver.isWide) await driver.press(/^DISTO/);
     },
@@ -159,7 +155,7 @@ export const states: ScreenshotState[] = [
     async arrange(driver) {
       await driver.openTab('Devices');
       await driver.waitForText('82%');
-      await setFault(driver, 'Scanner lost');
+      await driver.activateFault('Scanner lost');
       await driver.waitForText('Connecting');
     },
   },
@@ -168,11 +164,11 @@ export const states: ScreenshotState[] = [
     await driver.waitForText('HMSoft');
   }),
   createEmptyState('add-searching', async (driver) => {
-    await setFault(driver, 'No readers nearby');
+    await driver.activateFault('No readers nearby');
     await openAddDevice(driver);
   }),
   createEmptyState('add-nothing-found', async (driver) => {
-    await setFault(driver, 'No readers nearby');
+    await driver.activateFault('No readers nearby');
     await openAddDevice(driver);
     await driver.waitForText('Looking nearby');
     await driver.evaluate(({ services }) => services.deviceServices.controls.ble.failScan());
@@ -220,7 +216,7 @@ export const states: ScreenshotState[] = [
     await driver.press(/^Remove prefix/);
   }),
   createDetailState('local-network-denied', scale, async (driver) => {
-    await setFault(driver, 'Local network denied');
+    await driver.activateFault('Local network denied');
     await driver.waitForText('Open settings');
   }),
   createDetailState('inventory', { ...uhfReader, protocol: 'r200' }, (driver) =>
@@ -260,7 +256,7 @@ export const states: ScreenshotState[] = [
     },
   ),
   createDetailState('nfc-off', nfc, async (driver) => {
-    await setFault(driver, 'NFC off');
+    await driver.activateFault('NFC off');
     await driver.waitForText('NFC is off');
   }),
   createWriteState('written', 'BIN-42', 'Tag written'),

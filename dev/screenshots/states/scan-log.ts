@@ -11,8 +11,7 @@ async function openLog(
     ({ runtime }, scans) => scans.forEach((scan) => runtime.scanLog.recordResult(scan)),
     results,
   );
-  await driver.openTab('Settings');
-  await driver.press(/^Scan log/);
+  await driver.openSetting('Scan log');
 }
 
 function switchLogOff(driver: PreviewDriver): Promise<void> {

@@ -13,13 +13,8 @@ const INVALID_FILE = {
   rules: [{ name: 'SKU', urlPattern: '*', selector: '#sku[', afteraction: 'enter' }],
 };
 
-async function openPage(driver: PreviewDriver, title: string): Promise<void> {
-  await driver.openTab('Settings');
-  await driver.press(new RegExp(`^${title},`));
-}
-
 async function chooseFile(driver: PreviewDriver, text: string): Promise<void> {
-  await openPage(driver, 'Import');
+  await driver.openSetting('Import');
   const fileChooser = driver.page.waitForEvent('filechooser');
   await driver.press('Choose file');
   const file = { name: 'dock-4.json', mimeType: 'application/json', buffer: Buffer.from(text) };
@@ -48,30 +43,30 @@ export const states: ScreenshotState[] = [
   {
     name: 'start-page',
     async arrange(driver) {
-      await openPage(driver, 'Start page');
+      await driver.openSetting('Start page');
       await driver.fill('Web address', '10.0.4.21:8080/receiving');
     },
   },
   {
     name: 'start-page-error',
     async arrange(driver) {
-      await openPage(driver, 'Start page');
+      await driver.openSetting('Start page');
       await driver.fill('Web address', 'receiving dock');
       await driver.press('Save');
     },
   },
-  { name: 'duplicate-filter', arrange: (driver) => openPage(driver, 'Duplicate filter') },
-  { name: 'measurement', arrange: (driver) => openPage(driver, 'Measurement') },
+  { name: 'duplicate-filter', arrange: (driver) => driver.openSetting('Duplicate filter') },
+  { name: 'measurement', arrange: (driver) => driver.openSetting('Measurement') },
   {
     name: 'measurement-error',
     async arrange(driver) {
-      await openPage(driver, 'Measurement');
+      await driver.openSetting('Measurement');
       await driver.fill(/^Round to the nearest/, '0');
       await driver.press('Save');
     },
   },
-  { name: 'export', arrange: (driver) => openPage(driver, 'Export') },
-  { name: 'import', arrange: (driver) => openPage(driver, 'Import') },
+  { name: 'export', arrange: (driver) => driver.openSetting('Export') },
+  { name: 'import', arrange: (driver) => driver.openSetting('Import') },
   { name: 'import-summary', arrange: (driver) => chooseFile(driver, JSON.stringify(KIOSK_FILE)) },
   { name: 'import-error', arrange: (driver) => chooseFile(driver, JSON.stringify(INVALID_FILE)) },
   {
@@ -92,5 +87,5 @@ export const states: ScreenshotState[] = [
       await driver.press('Replace configuration');
     },
   },
-  { name: 'about', arrange: (driver) => openPage(driver, 'About and privacy') },
+  { name: 'about', arrange: (driver) => driver.openSetting('About and privacy') },
 ];

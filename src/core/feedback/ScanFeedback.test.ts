@@ -94,7 +94,7 @@ describe('notice', () => {
     expect(getNotice()).toMatchObject({ result: { parsedValue: 'D' }, replacedFailureCount: 3 });
   });
 
-  test('does not count a failure that had its time on screen', async () => {
+  test('does not count a failure whose hold time has elapsed', async () => {
     const { getNotice, reportScan } = await createFeedback();
     reportScan('error', 'A', NOTICE_HOLD_MS.failed);
 
@@ -103,7 +103,7 @@ describe('notice', () => {
     expect(getNotice().replacedFailureCount).toBe(0);
   });
 
-  test('shows an immediate duplicate after the posted scan has had its time', async () => {
+  test('shows an immediate duplicate after the hold time of the posted scan', async () => {
     const { clock, getNotice, reportScan } = await createFeedback();
     reportScan('posted');
 

@@ -99,7 +99,7 @@ describe('duplicates', () => {
     expect(selectDuplicates(events)).toHaveLength(MAX_DUPLICATE_EVENT_COUNT);
   });
 
-  test('keep their count while 2,000 tags take turns in the log', async () => {
+  test('keep their count while 2,000 tags evict each other from the log', async () => {
     const { scanLog, recordScan } = await createTestScanLog();
     const values = createValues(2000);
 
@@ -109,7 +109,7 @@ describe('duplicates', () => {
     expect(events.map((event) => event.repeatCount)).toEqual(Array(500).fill(3));
   });
 
-  test('forget the count of an evicted row beyond the tracking limit', async () => {
+  test('lose the count of an evicted row beyond the tracking limit', async () => {
     const { scanLog, recordScan } = await createTestScanLog();
     createValues(MAX_TRACKED_DUPLICATE_COUNT * 2).forEach((value) => recordScan(value, DUPLICATE));
 

@@ -30,11 +30,6 @@ export async function createRuleByPicking(app: PreviewDriver, fieldLabel: string
   await app.page.getByRole('switch', { name: fieldLabel }).waitFor();
 }
 
-export async function openSetting(app: PreviewDriver, title: string) {
-  await app.openTab('Settings');
-  await app.press(new RegExp(`^${title},`));
-}
-
 /** Returns the value of the page's field once the page has confirmed the first scan. */
 export async function readPostedField(app: PreviewDriver, fieldLabel: string) {
   await app.page.waitForFunction(() => devSession?.runtime.scanLog.store.getState().events[0]);
