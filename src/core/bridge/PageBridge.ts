@@ -191,9 +191,10 @@ export class PageBridge {
     if (message?.type !== 'ready') return;
     const { url } = message;
     const origin = getOrigin(url);
-    if (origin !== getOrigin(senderUrl)) return;
     this.tokenOffers.acceptOffer(token);
-    if (EMPTY_PAGE_PATTERN.test(url)) return this.lifecycle.setDocument(null);
+    // The token proves that this is the top document. A sandboxed one cannot prove its URL.
+    const isUsable = origin === getOrigin(senderUrl) && !EMPTY_PAGE_PATTERN.test(url);
+    if (!isUsable) return this.lifecycle.setDocument(null);
     this.verifiedSenderUrl = senderUrl;
     this.lifecycle.setDocument({ token, url, origin });
     this.messageListeners.emitEvent(message);

@@ -7,6 +7,8 @@ const MIN_SCAN_LENGTH = 2;
 export interface KeystrokeBurst {
   text: string;
   medianIntervalMs: number;
+  /** The input was removed before the burst ended. */
+  isIncomplete?: boolean;
 }
 
 export function isScannerBurst(burst: KeystrokeBurst, maxKeyIntervalMs: number): boolean {

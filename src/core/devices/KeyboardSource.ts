@@ -8,7 +8,7 @@ import { createReadingDecoder } from './ReadingDecoder';
 export interface KeyboardScan {
   text: string;
   medianIntervalMs: number;
-  /** The scan began during a page load and may lack its first characters. */
+  /** A page load or a closing screen may have cut off some of the characters. */
   isIncomplete: boolean;
 }
 
@@ -30,7 +30,7 @@ export class KeyboardSource {
       this.options.onReading(device, reading, medianIntervalMs);
 
     if (isIncomplete) {
-      const errorText = 'The page was still loading. Scan again.';
+      const errorText = 'Part of the scan was missed. Scan again.';
       return onReading({ kind: 'error', rawValue: text, errorText });
     }
     // Each scan is a deliberate key press, so no parser state carries over to the next one.

@@ -164,6 +164,25 @@ describe('a failed page', () => {
     ]);
   });
 
+  test('asks for a rescan if it recovers in the middle of a keyboard-mode scan', async () => {
+    const app = await renderPage();
+    const { browser, scanLog } = app.runtime;
+    await act(() => browser.handleLoadError(LOAD_ERROR));
+    await app.user.type(screen.getByLabelText('Scanner input'), 'BIN-', { skipBlur: true });
+
+    await act(() =>
+      browser.handleUrlChange({
+        url: 'https://wms.example.test/home',
+        canGoBack: false,
+        canGoForward: false,
+      }),
+    );
+
+    expect(await scanLog.listStoredEvents()).toMatchObject([
+      { status: 'error', errorText: 'Part of the scan was missed. Scan again.' },
+    ]);
+  });
+
   test('gets a new web view after its renderer dies', async () => {
     const { advanceByMs, runtime } = await renderPage();
     const { record } = getPageView();

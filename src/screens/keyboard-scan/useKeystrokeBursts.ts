@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   BURST_TIMEOUT_MS,
   KeystrokeRecorder,
@@ -18,7 +18,12 @@ export function useKeystrokeBursts(onSilence: (burst: KeystrokeBurst) => void): 
   const { clock } = useServices();
   const [recorder] = useState(() => new KeystrokeRecorder(clock));
   const cancelTimerRef = useRef<CancelTimer | null>(null);
-  useEffect(() => () => cancelTimerRef.current?.(), []);
+  const reportInterruptedBurst = useEffectEvent(() => {
+    cancelTimerRef.current?.();
+    const burst = recorder.takeBurst();
+    if (burst) onSilence({ ...burst, isIncomplete: true });
+  });
+  useEffect(() => () => reportInterruptedBurst(), []);
 
   function recordChange(text: string): void {
     recorder.recordChange(text);

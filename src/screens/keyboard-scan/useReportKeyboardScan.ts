@@ -8,7 +8,7 @@ export function useReportKeyboardScan(): (burst: KeystrokeBurst) => boolean {
   return (burst) => {
     const { maxKeyIntervalMs } = getKeyboardDevice(configuration.store.getState());
     const isScan = isScannerBurst(burst, maxKeyIntervalMs);
-    if (isScan) devices.handleKeyboardScan({ ...burst, isIncomplete: false });
+    if (isScan) devices.handleKeyboardScan({ isIncomplete: false, ...burst });
     return isScan;
   };
 }

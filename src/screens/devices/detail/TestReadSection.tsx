@@ -94,7 +94,7 @@ export function TestReadSection({
       )}
       {isWaiting && isKeyboard && (
         <KeyboardScanInput
-          onScan={(burst) => devices.handleKeyboardScan({ ...burst, isIncomplete: false })}
+          onScan={(burst) => devices.handleKeyboardScan({ isIncomplete: false, ...burst })}
         />
       )}
     </Section>
