@@ -9,7 +9,7 @@ const NOT_CONFIRMED_TEXT = 'Delivery not confirmed';
 
 /** These error texts are fixed in the log and its CSV export. Any other includes its next step. */
 const NEXT_STEPS = new Map([
-  [NO_FIELD_TEXT, 'Tap the field, then scan again.'],
+  [NO_FIELD_TEXT, 'Open the form, tap its field and scan again.'],
   [BLOCKED_FRAME_TEXT, 'Type the value, and tell your administrator.'],
   [NOT_CONFIRMED_TEXT, 'Check the page before you scan again.'],
   [VALUE_REJECTED_TEXT, 'Check that it’s the right code.'],

@@ -48,7 +48,7 @@ test.each([
 });
 
 test.each([
-  ['No target field', 'No target field', 'Tap the field, then scan again.'],
+  ['No target field', 'No target field', 'Open the form, tap its field and scan again.'],
   ['Scale is busy. Weigh again.', 'Scale is busy', 'Weigh again.'],
 ])('shows the error "%s" as a cause and a next step', async (errorText, cause, nextStep) => {
   const { reportScan } = await openApp();
