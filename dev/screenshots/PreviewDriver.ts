@@ -57,7 +57,7 @@ export class PreviewDriver {
 
   /** Waits until the open page can receive scans. */
   async waitForPage(): Promise<void> {
-    await this.page.waitForFunction(() => devSession?.runtime.bridge.getPageUrl());
+    await this.page.waitForFunction(() => devSession?.runtime.bridge.document?.url);
   }
 
   /** Sends `text` from the fake barcode scanner. */

@@ -70,7 +70,7 @@ test('delivers scans again after returning from a forbidden page', async () => {
   kiosk.skipNextFilterCall();
   await clickExit(kiosk);
   await kiosk.expectNotices(['Not allowed']);
-  await expectStableValue(() => kiosk.runtime.bridge.getPageUrl(), kiosk.startUrl);
+  await expectStableValue(() => kiosk.runtime.bridge.document?.url, kiosk.startUrl);
 
   kiosk.sendLines('BIN-42');
 

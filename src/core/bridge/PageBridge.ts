@@ -1,7 +1,7 @@
+import { getOrigin } from '../browser/webUrl';
 import type { Clock } from '../common/Clock';
 import { ListenerSet } from '../common/ListenerSet';
 import type { Unsubscribe } from '../common/Unsubscribe';
-import { getOrigin } from './getOrigin';
 import type { PageCommand, PageMessage, PageMessageOf } from './messages';
 import type { PageSettings } from './messages/connectionMessages';
 import { PageLifecycle, type PageDocument } from './PageLifecycle';
@@ -132,10 +132,6 @@ export class PageBridge {
     if (!this.document || !this.injectScript) return false;
     this.injectScript(createCommandScript(command, this.document.token, this.document.origin));
     return true;
-  }
-
-  getPageUrl(): string | null {
-    return this.document?.url ?? null;
   }
 
   subscribe<Type extends PageMessage['type']>(

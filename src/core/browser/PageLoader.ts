@@ -175,7 +175,7 @@ export class PageLoader {
     this.store.setState({ url, isRetrying: hasFailed });
     // After a POST, iOS reloads by posting the form again and Android does nothing. Navigating to
     // the same URL is a GET on both, unless the URL has a fragment.
-    const canNavigate = !hasFailed && this.bridge.getPageUrl() !== null && !url.includes('#');
+    const canNavigate = !hasFailed && this.bridge.document !== null && !url.includes('#');
     if (canNavigate) view.injectScript(`location.replace(${JSON.stringify(url)})`);
     else view.reload();
   }

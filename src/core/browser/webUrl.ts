@@ -1,9 +1,17 @@
+/** The serialization of an opaque origin, such as that of `about:blank`. */
+const OPAQUE_ORIGIN = 'null';
+
 export function parseUrl(text: string): URL | null {
   try {
     return new URL(text);
   } catch {
     return null;
   }
+}
+
+/** Returns the origin of `url`. Android reports an opaque sender as `null`, which is no URL. */
+export function getOrigin(url: string): string {
+  return parseUrl(url)?.origin ?? OPAQUE_ORIGIN;
 }
 
 export function hasWebScheme({ protocol }: URL): boolean {

@@ -95,7 +95,7 @@ export class PageInspector {
       return { status: 'rejected', errorText: extraction.errorText };
     }
     const { fields } = extraction;
-    if (this.bridge.getPageUrl() === null) return { status: 'noPage', fields };
+    if (this.bridge.document === null) return { status: 'noPage', fields };
     const { status, errorText, fieldLabel } = await this.scanning.testFields(rule, fields);
     if (errorText === undefined)
       return { status: 'filled', fields, fieldLabel: fieldLabel || null };

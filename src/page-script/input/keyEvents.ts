@@ -17,7 +17,7 @@ export const TAB_KEY: KeyDescription = { key: 'Tab', code: 'Tab', keyCode: 9 };
 /** What an on-screen keyboard reports. It wakes key listeners but triggers no shortcut. */
 export const UNIDENTIFIED_KEY: KeyDescription = { key: 'Unidentified' };
 
-const GROUP_SEPARATOR = '\x1d';
+export const GROUP_SEPARATOR = '\x1d';
 
 /** Returns the key that types `character` on a US keyboard, as a scanner would send it. */
 export function describeCharacterKey(character: string): KeyDescription {

@@ -1,11 +1,10 @@
 import { isDateInput, isEditor, isSelect } from '../dom/fields';
+import { GROUP_SEPARATOR } from '../input/keyEvents';
 import type { PageChannel } from '../PageChannel';
 import { classifyKey } from './classifyKey';
 import { MAX_STALL_MS } from './KeyBurst';
 import { isTypingTarget } from './PendingInput';
 import type { ScanDetector } from './ScanDetector';
-
-const GROUP_SEPARATOR = '\x1d';
 
 export function getEventTarget(event: Event): HTMLElement {
   return event.composedPath()[0] as HTMLElement;

@@ -39,7 +39,7 @@ export function useKioskBrowser() {
     });
     await runtime.kiosk.pin.setPin('2468');
     await runtime.kiosk.enableKiosk();
-    await expectStableValue(() => runtime.bridge.getPageUrl(), startUrl);
+    await expectStableValue(() => runtime.bridge.document?.url, startUrl);
 
     return {
       ...fixture,
